@@ -1,0 +1,10 @@
+const {transform} = require('@svgr/core');
+const babelTransformer = require('babel-jest').default.createTransformer();
+
+/** Compiles an SVG file to a component, as Metro does for the phone. */
+exports.process = (source, filePath, options) =>
+  babelTransformer.process(
+    transform.sync(source, {native: true, plugins: ['@svgr/plugin-jsx']}),
+    `${filePath}.js`,
+    options,
+  );
