@@ -1,0 +1,38 @@
+import {isActiveCorrection, type Correction} from './correction';
+import type {ZoneEvent} from './zoneEvent';
+
+/** One transport that is part of `finalCount`. */
+export interface Load {
+  /** Position in time order, starting at 1. */
+  loadNumber: number;
+  /** Null for an added load whose time is unknown. */
+  at: number | null;
+  /** Exactly one of `event` and `correction` is set. */
+  event: ZoneEvent | null;
+  correction: Correction | null;
+}
+
+/** Returns the loads in time order; those without a time come last. */
+export function listLoads(
+  events: ZoneEvent[],
+  corrections: Correction[],
+): Load[] {
+  const activeCorrections = corrections.filter(isActiveCorrection);
+  const removedEventIds = new Set(
+    activeCorrections.map(correction => correction.zoneEventId),
+  );
+  const countedLoads = events
+    .filter(event => event.counted && !removedEventIds.has(event.id))
+    .map(event => ({at: event.at, event, correction: null}));
+  const addedLoads = activeCorrections
+    .filter(correction => correction.type === 'add')
+    .map(correction => ({at: correction.loadAt, event: null, correction}));
+
+  return [...countedLoads, ...addedLoads]
+    .sort((first, second) => getSortKey(first.at) - getSortKey(second.at))
+    .map((load, index) => ({...load, loadNumber: index + 1}));
+}
+
+function getSortKey(at: number | null): number {
+  return at ?? Number.MAX_SAFE_INTEGER;
+}
