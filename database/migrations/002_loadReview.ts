@@ -1,0 +1,18 @@
+export const loadReview = [
+  `CREATE TABLE visits (
+    id TEXT PRIMARY KEY NOT NULL,
+    operationId TEXT NOT NULL REFERENCES operations ON DELETE CASCADE,
+    startedAt INTEGER NOT NULL,
+    endedAt INTEGER,
+    longestStandstillMs INTEGER NOT NULL
+  )`,
+  'CREATE INDEX visits_by_operation ON visits (operationId)',
+
+  `CREATE TABLE tracking_gaps (
+    id TEXT PRIMARY KEY NOT NULL,
+    operationId TEXT NOT NULL REFERENCES operations ON DELETE CASCADE,
+    startedAt INTEGER NOT NULL,
+    endedAt INTEGER NOT NULL
+  )`,
+  'CREATE INDEX tracking_gaps_by_operation ON tracking_gaps (operationId)',
+];

@@ -1,0 +1,4 @@
+export interface DocumentPicker {
+  /** Returns a URI for `FileStore.importFile`, or null on cancel. */
+  pickDocument(): Promise<string | null>;
+}
