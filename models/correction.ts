@@ -64,11 +64,18 @@ export interface Finding extends Pick<
   cause: FindingCause;
   loadAt: number;
   evidence: Evidence;
-  /** Certain findings are applied when the operation ends; others are asked. */
+  /**
+   * An open finding is applied when the operation ends if it is certain, and
+   * asked otherwise. Always true once the finding is applied or reversed.
+   */
   isCertain: boolean;
   status: 'open' | 'applied' | 'reversed';
 }
 
 export function isActiveCorrection(correction: Correction): boolean {
   return correction.revokedAt === null;
+}
+
+export function isFindingCause(cause: CorrectionCause): cause is FindingCause {
+  return FINDING_CAUSES.some(findingCause => findingCause === cause);
 }

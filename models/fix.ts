@@ -19,3 +19,17 @@ export const SAMPLING_PROFILES: Record<
   precise: {intervalMs: 1_000, distanceFilterM: 2},
   saver: {intervalMs: 10_000, distanceFilterM: 25},
 };
+
+/** Every comparison is false for NaN. Receivers report 0/0 without a position. */
+export function isValidFix({lat, lon, accuracyM, at}: Fix): boolean {
+  return (
+    lat >= -90 &&
+    lat <= 90 &&
+    lon >= -180 &&
+    lon <= 180 &&
+    (lat !== 0 || lon !== 0) &&
+    accuracyM > 0 &&
+    at >= 0 &&
+    Number.isSafeInteger(at)
+  );
+}

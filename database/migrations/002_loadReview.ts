@@ -4,7 +4,14 @@ export const loadReview = [
     operationId TEXT NOT NULL REFERENCES operations ON DELETE CASCADE,
     startedAt INTEGER NOT NULL,
     endedAt INTEGER,
-    longestStandstillMs INTEGER NOT NULL
+    arrival TEXT NOT NULL,
+    departure TEXT,
+    priorAutoCount INTEGER NOT NULL,
+    longestStandstillMs INTEGER NOT NULL,
+    standstillLat REAL NOT NULL,
+    standstillLon REAL NOT NULL,
+    minOffsetM REAL NOT NULL,
+    maxExcursionOffsetM REAL NOT NULL
   )`,
   'CREATE INDEX visits_by_operation ON visits (operationId)',
 
@@ -12,7 +19,8 @@ export const loadReview = [
     id TEXT PRIMARY KEY NOT NULL,
     operationId TEXT NOT NULL REFERENCES operations ON DELETE CASCADE,
     startedAt INTEGER NOT NULL,
-    endedAt INTEGER NOT NULL
+    endedAt INTEGER NOT NULL,
+    displacementM REAL
   )`,
   'CREATE INDEX tracking_gaps_by_operation ON tracking_gaps (operationId)',
 ];
