@@ -1,0 +1,69 @@
+import {difference} from 'es-toolkit/array';
+import {readStoredState, type Catalog} from '../../database/backupQueries';
+import type {SqlExecutor} from '../../database/connection';
+import {mergeTombstones} from '../../database/deletedOperationRepository';
+import {saveFarms} from '../../database/farmRepository';
+import {saveFields} from '../../database/fieldRepository';
+import {applyStagedRecords} from '../../database/restoreStaging';
+import {listVehicles, saveVehicles} from '../../database/vehicleRepository';
+import {mergeCatalog, type CatalogMerge} from './mergeCatalog';
+import {
+  shouldRestoreOperation,
+  type ArchivedVersion,
+  type RestoreOptions,
+} from './mergeOutcome';
+import {listPhotoPaths} from './restorePhotos';
+
+export interface StagedRestore {
+  /** Lists only the vehicles to write, with the paths of their copied photos. */
+  catalog: Catalog;
+  /** The operations in the staging tables. */
+  operations: ArchivedVersion[];
+}
+
+export interface AppliedRestore {
+  restoredOperationCount: number;
+  /** Photos that were superseded, or copied for a vehicle that was not written. */
+  unusedPhotoPaths: string[];
+}
+
+function mapReferences(
+  {id, farmId, fieldId}: ArchivedVersion,
+  {farms, fields}: CatalogMerge,
+) {
+  return {
+    id,
+    farmId: farmId && (farms.idMap.get(farmId) ?? farmId),
+    fieldId: fieldId && (fields.idMap.get(fieldId) ?? fieldId),
+  };
+}
+
+/**
+ * Makes every change to the records. The merge rules run again here, because an
+ * operation can be edited, billed, continued or deleted during staging.
+ */
+export async function applyRestore(
+  transaction: SqlExecutor,
+  staged: StagedRestore,
+  options: RestoreOptions,
+): Promise<AppliedRestore> {
+  const stored = await readStoredState(transaction);
+  const merge = mergeCatalog(staged.catalog, stored);
+  const references = staged.operations
+    .filter(operation => shouldRestoreOperation(operation, stored, options))
+    .map(operation => mapReferences(operation, merge));
+
+  await saveVehicles(transaction, merge.changedVehicles);
+  await saveFarms(transaction, merge.farms.changedRows);
+  await saveFields(transaction, merge.fields.changedRows);
+  await applyStagedRecords(transaction, references);
+  await mergeTombstones(transaction, staged.catalog.tombstones);
+
+  return {
+    restoredOperationCount: references.length,
+    unusedPhotoPaths: difference(
+      listPhotoPaths([...stored.catalog.vehicles, ...staged.catalog.vehicles]),
+      listPhotoPaths(await listVehicles(transaction)),
+    ),
+  };
+}

@@ -1,0 +1,152 @@
+import {strFromU8} from 'fflate';
+import {z} from 'zod';
+import type {Catalog} from '../../database/backupQueries';
+import type {OperationRecord} from '../../models/operationRecord';
+import type {Settings} from '../../models/settings';
+import type {FileStore} from '../../services/FileStore';
+import {yieldToUi} from '../yieldToUi';
+import {ArchiveError} from './ArchiveError';
+import {
+  CATALOG_PATH,
+  catalogSchema,
+  FORMAT_VERSION,
+  headerSchema,
+  MANIFEST_PATH,
+  manifestSchema,
+  OPERATION_DIRECTORY,
+  recordBatchSchema,
+  type Manifest,
+} from './archiveFormat';
+import {computeChecksum} from './checksum';
+import {endRunningRecord} from './endRunningRecord';
+import {createRecordValidator, validateCatalog} from './validateRecords';
+import {openZipReader} from './zipReader';
+
+/** Returns validated content only, and rejects with an ArchiveError otherwise. */
+export interface ArchiveReader {
+  createdAt: number;
+  settings: Settings;
+  catalog: Catalog;
+  readPhoto(path: string): Promise<Uint8Array>;
+  /** Delivers every operation, as ended. `ratio` is the share delivered so far. */
+  readRecords(
+    onBatch: (
+      records: OperationRecord[],
+      ratio: number,
+    ) => Promise<void> | void,
+  ): Promise<void>;
+}
+
+function decodeJson(bytes: Uint8Array, path: string): unknown {
+  try {
+    return JSON.parse(strFromU8(bytes));
+  } catch (error) {
+    throw new ArchiveError('damaged', `${path} must be JSON: ${String(error)}`);
+  }
+}
+
+function parseEntry<Value>(
+  schema: z.ZodType<Value>,
+  json: unknown,
+  path: string,
+): Value {
+  const result = schema.safeParse(json);
+  if (!result.success) {
+    throw new ArchiveError(
+      'invalid_records',
+      `${path} must match its schema: ${z.prettifyError(result.error)}`,
+    );
+  }
+  return result.data;
+}
+
+/** A backup that was extracted and zipped again has a directory prefix. */
+function findPathPrefix(entryPaths: string[]): string {
+  const manifestPaths = entryPaths.filter(
+    path => path.split('/').at(-1) === MANIFEST_PATH,
+  );
+  const [manifestPath] = manifestPaths;
+  if (!manifestPath || manifestPaths.length > 1) {
+    throw new ArchiveError(
+      'not_a_backup',
+      `The archive must contain one ${MANIFEST_PATH}, received ${manifestPaths.length}`,
+    );
+  }
+  return manifestPath.slice(0, -MANIFEST_PATH.length);
+}
+
+function parseManifest(bytes: Uint8Array): Manifest {
+  const json = decodeJson(bytes, MANIFEST_PATH);
+  const {data: header} = headerSchema.safeParse(json);
+  if (!header) {
+    throw new ArchiveError(
+      'not_a_backup',
+      `${MANIFEST_PATH} must state a known format and a formatVersion`,
+    );
+  }
+  if (header.formatVersion > FORMAT_VERSION) {
+    throw new ArchiveError(
+      'newer_version',
+      `formatVersion must be at most ${FORMAT_VERSION}, received ${header.formatVersion}`,
+    );
+  }
+  return parseEntry(manifestSchema, json, MANIFEST_PATH);
+}
+
+export async function openArchive(
+  fileStore: FileStore,
+  archivePath: string,
+): Promise<ArchiveReader> {
+  const zip = await openZipReader(fileStore, archivePath);
+  const prefix = findPathPrefix(zip.entryPaths);
+  const {createdAt, checksums} = parseManifest(
+    zip.readEntry(prefix + MANIFEST_PATH),
+  );
+
+  async function readVerifiedEntry(path: string) {
+    await yieldToUi();
+    const bytes = zip.readEntry(prefix + path);
+    await yieldToUi();
+    const checksum = computeChecksum(bytes);
+    if (checksum !== checksums[path]) {
+      throw new ArchiveError(
+        'damaged',
+        `The checksum of ${path} must be ${checksums[path]}, received ${checksum}`,
+      );
+    }
+    return bytes;
+  }
+
+  async function readJsonEntry<Value>(path: string, schema: z.ZodType<Value>) {
+    const json = decodeJson(await readVerifiedEntry(path), path);
+    await yieldToUi();
+    return parseEntry(schema, json, path);
+  }
+
+  const {settings, ...catalog} = await readJsonEntry(
+    CATALOG_PATH,
+    catalogSchema,
+  );
+  validateCatalog(catalog);
+  const batchPaths = Object.keys(checksums).filter(path =>
+    path.startsWith(`${OPERATION_DIRECTORY}/`),
+  );
+
+  return {
+    createdAt,
+    settings,
+    catalog,
+    readPhoto: readVerifiedEntry,
+    async readRecords(onBatch) {
+      const validateRecord = createRecordValidator(catalog);
+      for (const [index, path] of batchPaths.entries()) {
+        const records = await readJsonEntry(path, recordBatchSchema);
+        records.forEach(validateRecord);
+        await onBatch(
+          records.map(endRunningRecord),
+          (index + 1) / batchPaths.length,
+        );
+      }
+    },
+  };
+}

@@ -1,0 +1,12 @@
+import {ZipPassThrough} from 'fflate';
+
+/**
+ * Returns the CRC-32 as a signed integer. fflate computes it only for an entry
+ * that it writes, and never verifies it when it extracts one.
+ */
+export function computeChecksum(bytes: Uint8Array): number {
+  const entry = new ZipPassThrough('');
+  entry.ondata = () => {};
+  entry.push(bytes, true);
+  return entry.crc;
+}

@@ -1,0 +1,56 @@
+import type {Catalog, StoredState} from '../../database/backupQueries';
+import type {Farm, Field} from '../../models/farm';
+import type {Vehicle} from '../../models/vehicle';
+import {mergeFarms, mergeFields, type RowMerge} from './mergeFarms';
+
+export interface CatalogMerge {
+  /** The vehicles to insert or update. */
+  changedVehicles: Vehicle[];
+  farms: RowMerge<Farm>;
+  fields: RowMerge<Field>;
+}
+
+/** Vehicles match by id only: two trailers can agree in every other column. */
+function listChangedVehicles(
+  archived: Catalog,
+  stored: StoredState,
+): Vehicle[] {
+  const updatedAtById = new Map(
+    stored.catalog.vehicles.map(({id, updatedAt}) => [id, updatedAt]),
+  );
+  const activeOperation = [...stored.operations.values()].find(
+    ({status}) => status === 'active',
+  );
+  return archived.vehicles
+    .filter(({id, updatedAt}) => updatedAt > (updatedAtById.get(id) ?? -1))
+    .map(vehicle =>
+      // The vehicle of the running operation cannot be archived.
+      vehicle.id === activeOperation?.vehicleId
+        ? {...vehicle, archivedAt: null}
+        : vehicle,
+    );
+}
+
+export function mergeCatalog(
+  archived: Catalog,
+  stored: StoredState,
+): CatalogMerge {
+  const farms = mergeFarms(archived, stored.catalog);
+  return {
+    changedVehicles: listChangedVehicles(archived, stored),
+    farms,
+    fields: mergeFields(archived, stored.catalog, farms.idMap),
+  };
+}
+
+export function countCatalogChanges({
+  changedVehicles,
+  farms,
+  fields,
+}: CatalogMerge): number {
+  return (
+    changedVehicles.length +
+    farms.changedRows.length +
+    fields.changedRows.length
+  );
+}
