@@ -1,0 +1,117 @@
+import type {TFunction} from 'i18next';
+import type {OperationRecord} from '../../models/operationRecord';
+import {getEventGeoUri, type ZoneEvent} from '../../models/zoneEvent';
+import {formatCorrectionCause} from '../../utils/correctionTexts';
+import {formatDuration} from '../../utils/durationFormatters';
+import type {Localization} from '../../utils/localization';
+import {
+  EMPTY_VALUE,
+  formatCoordinates,
+  joinDetails,
+} from '../../utils/textFormatters';
+import {formatDayOffset} from './formatters';
+import {
+  createRow,
+  createStack,
+  createText,
+  EMPTY_BLOCK,
+  type Block,
+  type Column,
+} from './layout/blocks';
+import {QR_CODE_SIZE_PT} from './layout/styles';
+import {createQrCode} from './qrCode';
+import type {CrossingsItem} from './timeline';
+
+const EVENT_CELL_COLUMNS: Column[] = [{widthPt: QR_CODE_SIZE_PT}, {}];
+
+function isDuringPause({at}: ZoneEvent, {pauses}: OperationRecord): boolean {
+  return pauses.some(
+    ({startedAt, endedAt}) => at >= startedAt && at <= (endedAt ?? Infinity),
+  );
+}
+
+/** Explains why a crossing in the counting direction is not a load. */
+function createStatus(
+  event: ZoneEvent,
+  {removal}: CrossingsItem,
+  record: OperationRecord,
+  t: TFunction,
+): Block {
+  if (removal?.zoneEventId === event.id) {
+    return createStack(
+      createText('mark', t('pdf.events.removed')),
+      createText('caption', formatCorrectionCause({cause: removal.cause}, t)),
+    );
+  }
+  const countedType = record.operation.mode === 'spreading' ? 'exit' : 'enter';
+  if (event.counted || event.type !== countedType) {
+    return EMPTY_BLOCK;
+  }
+  const key = isDuringPause(event, record) ? 'notCountedInPause' : 'notCounted';
+  return createText('mark', t(`pdf.events.${key}`));
+}
+
+/** `event` is the only one in its row. */
+function describeMissingEvent(
+  event: ZoneEvent,
+  {events}: OperationRecord,
+  t: TFunction,
+): string {
+  if (event.type === 'exit' && event === events[0]) {
+    return t('pdf.events.startedInside');
+  }
+  if (event.type === 'enter' && event === events.at(-1)) {
+    return t('pdf.events.endedInside');
+  }
+  return t('pdf.events.notRecorded');
+}
+
+function createEventCell(
+  type: ZoneEvent['type'],
+  item: CrossingsItem,
+  record: OperationRecord,
+  {t, formatTime}: Localization,
+): Block {
+  const event = item.events.find(candidate => candidate.type === type);
+  if (!event) {
+    return createText(
+      'subtitle',
+      describeMissingEvent(item.events[0], record, t),
+    );
+  }
+  const time = joinDetails(
+    formatTime(event.at, record.operation.utcOffsetMin, 'seconds'),
+    formatDayOffset(event.at, record.operation, t),
+  );
+  return createRow('plain', EVENT_CELL_COLUMNS, [
+    createQrCode(getEventGeoUri(event)),
+    createStack(
+      createText('value', time),
+      createText('caption', formatCoordinates(event)),
+      createStatus(event, item, record, t),
+    ),
+  ]);
+}
+
+function formatTimeInZone({events: [entry, exit]}: CrossingsItem): string {
+  // The exit can precede the entry if the clock stepped back between them.
+  return exit && exit.at >= entry.at
+    ? formatDuration(exit.at - entry.at)
+    : EMPTY_VALUE;
+}
+
+/** Returns the cells for the load number, entry, exit and time in the zone. */
+export function createCrossingsCells(
+  item: CrossingsItem,
+  record: OperationRecord,
+  localization: Localization,
+): Block[] {
+  return [
+    item.loadNumber === null
+      ? createText('subtitle', EMPTY_VALUE)
+      : createText('figure', String(item.loadNumber)),
+    createEventCell('enter', item, record, localization),
+    createEventCell('exit', item, record, localization),
+    createText('body', formatTimeInZone(item)),
+  ];
+}
