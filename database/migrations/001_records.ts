@@ -72,6 +72,7 @@ export const records = [
   'CREATE INDEX operations_by_farm ON operations (farmId, localDate, startedAt)',
   'CREATE INDEX operations_by_field ON operations (fieldId)',
   'CREATE INDEX operations_by_vehicle ON operations (vehicleId)',
+  'CREATE INDEX operations_by_update ON operations (updatedAt)',
   `CREATE INDEX unbilled_operations ON operations (farmId, localDate, finalCount)
     WHERE status = 'ended' AND billedAt IS NULL`,
 
@@ -152,6 +153,7 @@ export const records = [
       CHECK (lastSide IN ('inside', 'outside', 'unknown')),
     lastFixAt INTEGER NOT NULL DEFAULT 0,
     lastCountAt INTEGER,
+    hasPendingRemoval INTEGER NOT NULL DEFAULT 0 CHECK (hasPendingRemoval IN (0, 1)),
     watchdogRestarts INTEGER NOT NULL DEFAULT 0
   )`,
   'INSERT INTO tracker_state (id) VALUES (1)',

@@ -1,0 +1,93 @@
+import {
+  processFix,
+  type FixOutcome,
+  type SideChange,
+} from '../counting/processFix';
+import {applyVisits, trackVisit} from '../counting/visitTracking';
+import {createId} from '../models/entity';
+import type {Fix} from '../models/fix';
+import type {Operation} from '../models/operation';
+import {isPaused} from '../models/operationRecord';
+import type {ZoneEvent} from '../models/zoneEvent';
+import type {ActiveOperation} from './activeOperation';
+import {removeMovedLoad} from './record/movedLoadEdits';
+import {patchOperation} from './record/recomputeRecord';
+
+interface FixResult {
+  active: ActiveOperation;
+  outcome: FixOutcome;
+  event: ZoneEvent | null;
+}
+
+function createZoneEvent(
+  operation: Operation,
+  {lat, lon, accuracyM, at}: Fix,
+  {type, counted}: SideChange,
+): ZoneEvent {
+  return {
+    id: createId(),
+    operationId: operation.id,
+    type,
+    counted,
+    countNo: counted ? operation.autoCount + 1 : null,
+    lat,
+    lon,
+    accuracyM,
+    at,
+  };
+}
+
+function appendEvent(
+  active: ActiveOperation,
+  event: ZoneEvent,
+  now: number,
+): ActiveOperation {
+  const record = {...active.record, events: [...active.record.events, event]};
+  return event.counted && active.hasPendingRemoval
+    ? {
+        ...active,
+        record: removeMovedLoad(record, event, now),
+        hasPendingRemoval: false,
+      }
+    : {...active, record};
+}
+
+/** Returns the state after `fix`. It performs no I/O. */
+export function applyFix(
+  previous: ActiveOperation,
+  fix: Fix,
+  now: number,
+): FixResult {
+  const {zone} = previous;
+  const {operation} = previous.record;
+  const {state: counting, outcome} = processFix(previous.counting, fix, {
+    zone,
+    mode: operation.mode,
+    isPaused: isPaused(previous.record),
+  });
+  const visitState = trackVisit(previous.visitState, fix, outcome, zone);
+  const canChangeFindings =
+    outcome.sideChange !== null ||
+    visitState.history.closedVisits !==
+      previous.visitState.history.closedVisits ||
+    visitState.gaps !== previous.visitState.gaps;
+  const record = patchOperation(
+    canChangeFindings
+      ? applyVisits(previous.record, visitState)
+      : previous.record,
+    {
+      receivedFixCount: operation.receivedFixCount + 1,
+      rejectedFixCount:
+        operation.rejectedFixCount + (outcome.rejection ? 1 : 0),
+    },
+  );
+
+  const active = {...previous, record, counting, visitState};
+  const event =
+    outcome.sideChange && createZoneEvent(operation, fix, outcome.sideChange);
+  return {
+    active: event ? appendEvent(active, event, now) : active,
+    outcome,
+    event,
+  };
+}

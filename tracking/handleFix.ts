@@ -1,0 +1,49 @@
+import type {Fix} from '../models/fix';
+import type {ActiveOperation} from './activeOperation';
+import {applyFix} from './applyFix';
+import {announceZoneEvent} from './feedback';
+import {publishState} from './publishState';
+import {getBlocker, type Runtime} from './runtime';
+
+/** The fix totals are left out: they change with every fix. */
+function hasVisibleChange(previous: ActiveOperation, next: ActiveOperation) {
+  return (
+    next.counting.side !== previous.counting.side ||
+    next.counting.profile !== previous.counting.profile ||
+    next.record.gaps !== previous.record.gaps ||
+    next.record.visits !== previous.record.visits
+  );
+}
+
+async function countFix(runtime: Runtime, previous: ActiveOperation, fix: Fix) {
+  const {store, log, positions, watchdog, services} = runtime;
+  const hadTimedOut = watchdog.hasTimedOut();
+  watchdog.reset();
+
+  const {active, outcome, event} = applyFix(
+    previous,
+    fix,
+    services.clock.now(),
+  );
+  store.stage(active);
+  log.appendFix(previous, fix, outcome);
+  if (!outcome.rejection) {
+    positions.extendTrail(fix, previous.counting.profile);
+  }
+  if (event) {
+    await store.flush();
+    runtime.flushStopwatch.reset();
+    announceZoneEvent(runtime, event, previous.record.operation);
+  }
+  if (hadTimedOut || hasVisibleChange(previous, active)) {
+    publishState(runtime);
+  }
+}
+
+export async function handleFix(runtime: Runtime, fix: Fix): Promise<void> {
+  const active = runtime.store.getActive();
+  if (active && !getBlocker(runtime)) {
+    await countFix(runtime, active, fix);
+  }
+  runtime.positions.setFix(fix);
+}

@@ -1,0 +1,36 @@
+import {isEqual} from 'es-toolkit/predicate';
+import {resetSide} from '../counting/processFix';
+import type {PermissionState} from '../models/permissions';
+import {publishState, updateLocationRequest} from './publishState';
+import {getBlocker, type Runtime} from './runtime';
+
+/** The vehicle may have crossed the boundary while its fixes were ignored. */
+function resumeCounting({store, watchdog, location}: Runtime) {
+  const active = store.requireActive();
+  store.stage({...active, counting: resetSide(active.counting)});
+  watchdog.reset();
+  location.restart();
+}
+
+export function handlePermissions(
+  runtime: Runtime,
+  permissions: PermissionState,
+): void {
+  if (isEqual(permissions, runtime.permissions)) {
+    return;
+  }
+  const wasBlocked = getBlocker(runtime) !== null;
+  runtime.permissions = permissions;
+
+  if (runtime.store.getActive()) {
+    if (wasBlocked && !getBlocker(runtime)) {
+      resumeCounting(runtime);
+    }
+    publishState(runtime);
+  } else {
+    updateLocationRequest(runtime);
+    // No tick retries a screen's request that failed under the old permissions.
+    runtime.location.synchronize();
+  }
+  runtime.listener.onPermissionsChange(permissions);
+}

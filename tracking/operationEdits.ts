@@ -1,0 +1,226 @@
+import type {Database, SqlExecutor} from '../database/connection';
+import {markOperationDeleted} from '../database/deletedOperationRepository';
+import {saveOperationRecord} from '../database/operationRecords';
+import {
+  deleteOperation,
+  findOperation,
+  saveOperations,
+} from '../database/operationRepository';
+import {MIN_REASON_LENGTH} from '../models/correction';
+import {MAX_NOTE_LENGTH} from '../models/entity';
+import {getLocalDate} from '../models/localDate';
+import {
+  operationSchema,
+  type NameSnapshot,
+  type Operation,
+  type OperationDetails,
+} from '../models/operation';
+import type {OperationRecord} from '../models/operationRecord';
+import type {Price} from '../models/price';
+import type {Clock} from '../services/Clock';
+import type {Localization} from '../utils/localization';
+import {resolveFinding} from './record/findingEdits';
+import {setLoadCount} from './record/loadEdits';
+import {
+  getNextUpdatedAt,
+  patchOperation,
+  recomputeRecord,
+} from './record/recomputeRecord';
+import {createRecord, readCopiedValues, readEndedRecord} from './storedRecords';
+
+export interface EditContext {
+  database: Database;
+  clock: Clock;
+  localization: Localization;
+}
+
+export interface ReviewResult {
+  finalCount: number;
+  /** Required if `finalCount` differs from the stored one. */
+  reason: string;
+  endedAt?: number;
+}
+
+export interface OperationChanges extends OperationDetails {
+  startedAt: number;
+  endedAt: number;
+  price: Price | null;
+}
+
+function editEndedRecord(
+  {database, clock, localization}: EditContext,
+  operationId: string,
+  edit: (
+    record: OperationRecord,
+    transaction: SqlExecutor,
+  ) => OperationRecord | Promise<OperationRecord>,
+): Promise<void> {
+  return database.runTransaction(async transaction => {
+    const storedRecord = await readEndedRecord(transaction, operationId);
+    const editedRecord = await edit(storedRecord, transaction);
+    const record = recomputeRecord(editedRecord, clock.now(), localization.t);
+    await saveOperationRecord(transaction, record, storedRecord);
+  });
+}
+
+/** Skips each operation that is not ended, or for which `getChanges` returns null. */
+function patchEndedOperations(
+  {database, clock}: EditContext,
+  operationIds: string[],
+  getChanges: (operation: Operation) => Partial<Operation> | null,
+): Promise<void> {
+  return database.runTransaction(async transaction => {
+    for (const operationId of operationIds) {
+      const operation = await findOperation(transaction, operationId);
+      const changes = operation?.status === 'ended' && getChanges(operation);
+      if (changes) {
+        const updatedAt = getNextUpdatedAt(operation, clock.now());
+        await saveOperations(transaction, [
+          {...operation, ...changes, updatedAt},
+        ]);
+      }
+    }
+  });
+}
+
+export function resolveEndedFinding(
+  context: EditContext,
+  operationId: string,
+  findingKey: string,
+  isApplied: boolean,
+): Promise<void> {
+  return editEndedRecord(context, operationId, record =>
+    resolveFinding(record, findingKey, isApplied, context.clock.now()),
+  );
+}
+
+function parseReason(reason: string): string {
+  const note = reason.trim();
+  if (note.length < MIN_REASON_LENGTH || note.length > MAX_NOTE_LENGTH) {
+    throw new Error(
+      `reason must have ${MIN_REASON_LENGTH} to ${MAX_NOTE_LENGTH} characters, received ${note.length}`,
+    );
+  }
+  return note;
+}
+
+export function saveReview(
+  context: EditContext,
+  operationId: string,
+  {finalCount, reason, endedAt}: ReviewResult,
+): Promise<void> {
+  return editEndedRecord(context, operationId, record => {
+    const {operation} = record;
+    const now = context.clock.now();
+    const correctedRecord = setLoadCount(record, finalCount, {
+      cause: 'count_edit',
+      createdAt: now,
+      note: finalCount === operation.finalCount ? null : parseReason(reason),
+    });
+    return patchOperation(correctedRecord, {
+      endedAt: endedAt ?? operation.endedAt,
+      savedAt: operation.savedAt ?? now,
+    });
+  });
+}
+
+/** Keeps the stored names of the vehicle, farm and field that stay the same. */
+async function refreshSnapshot(
+  transaction: SqlExecutor,
+  operation: Operation,
+  details: OperationDetails,
+): Promise<NameSnapshot> {
+  const {snapshot} = await readCopiedValues(transaction, details);
+  const selectSource = (idKey: 'vehicleId' | 'farmId' | 'fieldId') =>
+    details[idKey] === operation[idKey] ? operation.snapshot : snapshot;
+  return {
+    vehicle: selectSource('vehicleId').vehicle,
+    farmName: selectSource('farmId').farmName,
+    fieldName: selectSource('fieldId').fieldName,
+    areaHa: selectSource('fieldId').areaHa,
+  };
+}
+
+export function updateOperation(
+  context: EditContext,
+  operationId: string,
+  changes: OperationChanges,
+): Promise<void> {
+  return editEndedRecord(context, operationId, async (record, transaction) => ({
+    ...record,
+    operation: operationSchema.parse({
+      ...record.operation,
+      ...changes,
+      snapshot: await refreshSnapshot(transaction, record.operation, changes),
+      localDate: getLocalDate(changes.startedAt, record.operation.utcOffsetMin),
+    }),
+  }));
+}
+
+/** Stores an operation without a zone or events. Resolves with its id. */
+export function createManualOperation(
+  {database, clock, localization}: EditContext,
+  {
+    loadCount,
+    endedAt,
+    price,
+    ...details
+  }: OperationChanges & {loadCount: number},
+): Promise<string> {
+  return database.runTransaction(async transaction => {
+    const now = clock.now();
+    const emptyRecord = await createRecord(transaction, clock, {
+      ...details,
+      zone: null,
+    });
+    const record = setLoadCount(
+      patchOperation(emptyRecord, {
+        status: 'ended',
+        endedAt,
+        price,
+        savedAt: now,
+      }),
+      loadCount,
+      {cause: 'manual_entry', createdAt: now},
+    );
+    await saveOperationRecord(
+      transaction,
+      recomputeRecord(record, now, localization.t),
+    );
+    return record.operation.id;
+  });
+}
+
+/** An operation that is already billed keeps its `billedAt`. */
+export function setOperationsBilled(
+  context: EditContext,
+  operationIds: string[],
+  isBilled: boolean,
+): Promise<void> {
+  const billedAt = isBilled ? context.clock.now() : null;
+  return patchEndedOperations(context, operationIds, operation =>
+    isBilled === (operation.billedAt !== null) ? null : {billedAt},
+  );
+}
+
+/** Leaves billed operations unchanged. */
+export function setOperationsPrice(
+  context: EditContext,
+  operationIds: string[],
+  price: Price | null,
+): Promise<void> {
+  return patchEndedOperations(context, operationIds, operation =>
+    operation.billedAt === null ? {price} : null,
+  );
+}
+
+export function deleteEndedOperation(
+  {database, clock}: EditContext,
+  operationId: string,
+): Promise<void> {
+  return database.runTransaction(async transaction => {
+    const {operation} = await readEndedRecord(transaction, operationId);
+    await deleteOperation(transaction, operation.id);
+    await markOperationDeleted(transaction, operation.id, clock.now());
+  });
+}

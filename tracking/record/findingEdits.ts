@@ -1,0 +1,61 @@
+import {pick} from 'es-toolkit/object';
+import {reviewLoads} from '../../counting/reviewLoads';
+import type {Finding} from '../../models/correction';
+import type {OperationRecord} from '../../models/operationRecord';
+import {appendCorrection, replaceCorrection} from './loadEdits';
+
+/** A declined finding is stored as a revoked correction, so it is not asked again. */
+function storeDecision(
+  record: OperationRecord,
+  finding: Finding,
+  isApplied: boolean,
+  now: number,
+): OperationRecord {
+  const revokedAt = isApplied ? null : now;
+  const correction = record.corrections.find(
+    ({findingKey}) => findingKey === finding.findingKey,
+  );
+  if (correction) {
+    return replaceCorrection(record, {...correction, revokedAt});
+  }
+  return appendCorrection(record, {
+    ...pick(finding, [
+      'type',
+      'cause',
+      'zoneEventId',
+      'visitId',
+      'loadAt',
+      'findingKey',
+      'evidence',
+    ]),
+    createdAt: now,
+    revokedAt,
+  });
+}
+
+export function resolveFinding(
+  record: OperationRecord,
+  findingKey: string,
+  isApplied: boolean,
+  now: number,
+): OperationRecord {
+  const finding = reviewLoads(record).find(
+    candidate => candidate.findingKey === findingKey,
+  );
+  if (!finding) {
+    throw new Error(`findingKey must name a finding, received ${findingKey}`);
+  }
+  return storeDecision(record, finding, isApplied, now);
+}
+
+export function applyCertainFindings(
+  record: OperationRecord,
+  now: number,
+): OperationRecord {
+  return reviewLoads(record)
+    .filter(finding => finding.isCertain && finding.status === 'open')
+    .reduce(
+      (result, finding) => storeDecision(result, finding, true, now),
+      record,
+    );
+}

@@ -1,0 +1,62 @@
+import {createId} from '../../models/entity';
+import {isPaused, type OperationRecord} from '../../models/operationRecord';
+import {applyCertainFindings} from './findingEdits';
+import {retargetRemoval} from './movedLoadEdits';
+import {patchOperation} from './recomputeRecord';
+
+// The clock can be set back, so each end time is clamped to its start time.
+
+export function openPause(
+  record: OperationRecord,
+  now: number,
+): OperationRecord {
+  if (isPaused(record)) {
+    return record;
+  }
+  const pause = {
+    id: createId(),
+    operationId: record.operation.id,
+    startedAt: now,
+    endedAt: null,
+  };
+  return {...record, pauses: [...record.pauses, pause]};
+}
+
+export function closePause(
+  record: OperationRecord,
+  now: number,
+): OperationRecord {
+  return {
+    ...record,
+    pauses: record.pauses.map(pause =>
+      pause.endedAt === null
+        ? {...pause, endedAt: Math.max(now, pause.startedAt)}
+        : pause,
+    ),
+  };
+}
+
+export function endRecord(
+  record: OperationRecord,
+  now: number,
+): OperationRecord {
+  const endedRecord = patchOperation(closePause(record, now), {
+    status: 'ended',
+    endedAt: Math.max(now, record.operation.startedAt),
+  });
+  return applyCertainFindings(retargetRemoval(endedRecord), now);
+}
+
+export function reopenRecord(record: OperationRecord): OperationRecord {
+  const {savedAt, billedAt} = record.operation;
+  if (savedAt !== null || billedAt !== null) {
+    throw new Error(
+      `savedAt and billedAt must be null to continue an operation, received ${savedAt} and ${billedAt}`,
+    );
+  }
+  return patchOperation(record, {
+    status: 'active',
+    endedAt: null,
+    warnings: [],
+  });
+}

@@ -1,0 +1,45 @@
+import {sumBy} from 'es-toolkit/math';
+import type {TFunction} from 'i18next';
+import {listLoads} from '../../models/loads';
+import type {Operation} from '../../models/operation';
+import type {OperationRecord} from '../../models/operationRecord';
+import {summarizeCorrections} from '../../utils/correctionTexts';
+
+export function patchOperation(
+  record: OperationRecord,
+  changes: Partial<Operation>,
+): OperationRecord {
+  return {...record, operation: {...record.operation, ...changes}};
+}
+
+/** Increases even if the clock was set back, since a restore keeps the newer copy. */
+export function getNextUpdatedAt(operation: Operation, now: number): number {
+  return Math.max(now, operation.updatedAt + 1);
+}
+
+function getPausedDurationMs({operation, pauses}: OperationRecord): number {
+  return sumBy(pauses, pause => {
+    const startedAt = Math.max(pause.startedAt, operation.startedAt);
+    const endedAt = Math.min(
+      pause.endedAt ?? pause.startedAt,
+      operation.endedAt ?? Infinity,
+    );
+    return Math.max(0, endedAt - startedAt);
+  });
+}
+
+/** Derives the operation's totals from its child rows. It follows every edit. */
+export function recomputeRecord(
+  record: OperationRecord,
+  now: number,
+  t: TFunction,
+): OperationRecord {
+  const {operation, events, corrections} = record;
+  return patchOperation(record, {
+    autoCount: events.filter(event => event.counted).length,
+    finalCount: listLoads(events, corrections).length,
+    correctionReason: summarizeCorrections(corrections, t) || null,
+    pausedDurationMs: getPausedDurationMs(record),
+    updatedAt: getNextUpdatedAt(operation, now),
+  });
+}
