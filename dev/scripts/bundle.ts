@@ -1,0 +1,22 @@
+import assert from 'node:assert/strict';
+import {PLATFORMS} from '../native/reactNativeCli';
+import {buildReleaseBundle} from '../native/releaseBundle';
+
+const DEVELOPMENT_SOURCE =
+  /^(dev|test|node_modules\/(react-native-web|sql\.js))\//;
+
+for (const platform of PLATFORMS) {
+  const {bytecodePath, bytecodeSizeBytes, sourcePaths} =
+    buildReleaseBundle(platform);
+
+  const developmentPaths = sourcePaths.filter(path =>
+    DEVELOPMENT_SOURCE.test(path),
+  );
+  assert(
+    developmentPaths.length === 0,
+    `The ${platform} bundle contains development code: ${developmentPaths.join(', ')}`,
+  );
+
+  const sizeMb = (bytecodeSizeBytes / 1e6).toFixed(2);
+  console.log(`${bytecodePath}: ${sizeMb} MB, ${sourcePaths.length} modules`);
+}
