@@ -4,9 +4,9 @@ import type {Database, SqlExecutor} from './connection';
 import {saveOperationRecord} from './operationRecords';
 
 // A restore fills a `staged_` copy of each table in many short transactions, so
-// that counting can write in between, and then applies the copies in one. The
-// copies have no index or constraint, so staging only appends. They are not TEMP
-// tables, which SQLite may hold in memory.
+// that counting can write in between, and then applies the copies in one. Child
+// rows are staged without an index, so that a commit only appends pages. The
+// copies are not TEMP tables, which SQLite may hold in memory.
 
 /** A table is listed before the tables that refer to it. */
 const RECORD_TABLES = Object.values({
@@ -34,6 +34,9 @@ async function createStagingTables(transaction: SqlExecutor): Promise<void> {
       `CREATE TABLE staged_${table} AS SELECT * FROM ${table} LIMIT 0`,
     );
   }
+  await transaction.execute(
+    'CREATE INDEX staged_operations_by_id ON staged_operations (id)',
+  );
 }
 
 /** Provides empty staging tables while `work` runs. */

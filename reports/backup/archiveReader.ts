@@ -1,4 +1,3 @@
-import {strFromU8} from 'fflate';
 import {z} from 'zod';
 import type {Catalog} from '../../database/backupQueries';
 import type {OperationRecord} from '../../models/operationRecord';
@@ -19,6 +18,7 @@ import {
 } from './archiveFormat';
 import {computeChecksum} from './checksum';
 import {endRunningRecord} from './endRunningRecord';
+import {decodeJson} from './jsonEncoding';
 import {createRecordValidator, validateCatalog} from './validateRecords';
 import {openZipReader} from './zipReader';
 
@@ -35,14 +35,6 @@ export interface ArchiveReader {
       ratio: number,
     ) => Promise<void> | void,
   ): Promise<void>;
-}
-
-function decodeJson(bytes: Uint8Array, path: string): unknown {
-  try {
-    return JSON.parse(strFromU8(bytes));
-  } catch (error) {
-    throw new ArchiveError('damaged', `${path} must be JSON: ${String(error)}`);
-  }
 }
 
 function parseEntry<Value>(

@@ -1,4 +1,3 @@
-import {strToU8} from 'fflate';
 import type {FileStore} from '../../services/FileStore';
 import {
   FORMAT_NAME,
@@ -6,7 +5,7 @@ import {
   MANIFEST_PATH,
   type Manifest,
 } from './archiveFormat';
-import {computeChecksum} from './checksum';
+import {encodeJson} from './jsonEncoding';
 import {createZipWriter} from './zipWriter';
 
 export interface ArchiveWriter {
@@ -24,14 +23,11 @@ export async function createArchiveWriter(
   const checksums: Manifest['checksums'] = {};
 
   return {
-    addJson(path, value) {
-      const bytes = strToU8(JSON.stringify(value));
-      checksums[path] = computeChecksum(bytes);
-      return zip.addEntry(path, bytes, 'deflate');
+    async addJson(path, value) {
+      checksums[path] = await zip.addEntry(path, encodeJson(value), 'deflate');
     },
-    addPhoto(path, bytes) {
-      checksums[path] = computeChecksum(bytes);
-      return zip.addEntry(path, bytes, 'store');
+    async addPhoto(path, bytes) {
+      checksums[path] = await zip.addEntry(path, bytes, 'store');
     },
     async close(createdAt) {
       const manifest: Manifest = {
@@ -40,11 +36,7 @@ export async function createArchiveWriter(
         createdAt,
         checksums,
       };
-      await zip.addEntry(
-        MANIFEST_PATH,
-        strToU8(JSON.stringify(manifest)),
-        'deflate',
-      );
+      await zip.addEntry(MANIFEST_PATH, encodeJson(manifest), 'deflate');
       await zip.close();
     },
   };

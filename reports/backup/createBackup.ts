@@ -17,7 +17,7 @@ import {backupMutex} from './backupMutex';
 import {createArchiveWriter, type ArchiveWriter} from './archiveWriter';
 
 /** Bounds the memory, the database lock and the blocking time of one step. */
-const OPERATIONS_PER_ENTRY = 5;
+const OPERATIONS_PER_ENTRY = 4;
 
 /** The time of day keeps several drivers' backups of one date apart. */
 function createArchivePath(clock: Clock, createdAt: number): string {

@@ -1,20 +1,40 @@
 import {sumBy} from 'es-toolkit/math';
-import {Zip, ZipDeflate, ZipPassThrough} from 'fflate';
+import {Deflate, Zip, ZipPassThrough} from 'fflate';
 import type {FileStore} from '../../services/FileStore';
 import {yieldToUi} from '../yieldToUi';
 import {assertWithinLimit} from './archiveFormat';
 
 /** Compressing one chunk fits into a time slice. */
 const INPUT_CHUNK_SIZE_BYTES = 16 * 1024;
+const DEFLATE_METHOD_ID = 8;
 
 export interface ZipWriter {
+  /** Resolves with the CRC-32 of `bytes`. */
   addEntry(
     path: string,
     bytes: Uint8Array,
     method: 'deflate' | 'store',
-  ): Promise<void>;
+  ): Promise<number>;
   /** Writes the central directory. */
   close(): Promise<void>;
+}
+
+/**
+ * Compresses each chunk at once. fflate's `ZipDeflate` first collects 96 KB,
+ * and compressing those blocks the thread for over 100 ms.
+ */
+class ChunkedZipDeflate extends ZipPassThrough {
+  override compression = DEFLATE_METHOD_ID;
+  private readonly deflate = new Deflate({level: 1}, (bytes, isFinal) =>
+    this.ondata(null, bytes, isFinal),
+  );
+
+  protected override process(chunk: Uint8Array, isFinal: boolean) {
+    this.deflate.push(chunk, isFinal);
+    if (!isFinal) {
+      this.deflate.flush();
+    }
+  }
 }
 
 function concatenateChunks(chunks: Uint8Array[]): Uint8Array {
@@ -54,7 +74,7 @@ export async function createZipWriter(
       assertWithinLimit('entrySizeBytes', bytes.length);
       const entry =
         method === 'deflate'
-          ? new ZipDeflate(path, {level: 1})
+          ? new ChunkedZipDeflate(path)
           : new ZipPassThrough(path);
       zip.add(entry);
       for (
@@ -67,6 +87,7 @@ export async function createZipWriter(
       }
       entry.push(new Uint8Array(), true);
       await flushChunks();
+      return entry.crc;
     },
     async close() {
       zip.end();
