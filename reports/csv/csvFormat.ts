@@ -37,14 +37,11 @@ export function getSpreadsheetDialect({
   };
 }
 
-/** Returns one terminated line per row. */
+/** Returns one terminated line per row. `rows` must not be empty. */
 export function formatCsvLines(
   rows: CsvValue[][],
   {delimiter, decimalSeparator}: CsvDialect,
 ): string {
-  if (rows.length === 0) {
-    return '';
-  }
   const formatValue = (value: CsvValue) =>
     typeof value === 'number'
       ? String(value).replace('.', decimalSeparator)

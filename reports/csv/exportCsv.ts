@@ -37,7 +37,7 @@ export function exportOperationsCsv(
     dialect: getSpreadsheetDialect(localization),
     columns: listOperationColumns(localization),
     batches: chunk(selection.operations, ROWS_PER_BATCH),
-    loadRows: operations => operations,
+    readRows: operations => operations,
   });
 }
 
@@ -52,11 +52,11 @@ export function exportLoadsCsv(
     dialect: getSpreadsheetDialect(localization),
     columns: listLoadColumns(localization),
     batches: chunk(selection.operations, OPERATIONS_PER_QUERY),
-    loadRows: operations => readLoadRows(database, operations),
+    readRows: operations => readLoadRows(database, operations),
   });
 }
 
-/** Writes `entries`, given newest first, as a trace in order of delivery. */
+/** Writes the fixes in `entries`, given newest first, as a replayable trace. */
 export function exportGpsLogCsv(
   context: ReportContext,
   entries: GpsLogEntry[],
@@ -65,11 +65,12 @@ export function exportGpsLogCsv(
   const now = clock.now();
   const title = context.localization.t('csv.fileName.gpsLog');
   const localDate = getLocalDate(now, clock.getUtcOffsetMin(now));
+  const fixes = entries.filter(entry => entry.type === 'fix').reverse();
   return writeCsvFile(context, {
     path: createExportPath([title, localDate], 'csv'),
     dialect: TRACE_DIALECT,
     columns: GPS_LOG_COLUMNS,
-    batches: chunk([...entries].reverse(), ROWS_PER_BATCH),
-    loadRows: batch => batch,
+    batches: chunk(fixes, ROWS_PER_BATCH),
+    readRows: batch => batch,
   });
 }

@@ -9,23 +9,17 @@ export const TRACE_DIALECT: CsvDialect = {
   hasByteOrderMark: false,
 };
 
-/** An invalid fix gets NaN: replay would fill an empty cell with a default. */
-function createMeasurementColumn(
-  name: 'lat' | 'lon' | 'accuracyM',
-): CsvColumn<GpsLogEntry> {
-  return [name, entry => (entry.type === 'fix' ? (entry[name] ?? NaN) : null)];
-}
-
 export const GPS_LOG_COLUMNS: CsvColumn<GpsLogEntry>[] = [
   ['timestampMs', entry => entry.at],
-  createMeasurementColumn('lat'),
-  createMeasurementColumn('lon'),
-  createMeasurementColumn('accuracyM'),
+  // NaN keeps an invalid fix invalid: replay gives an empty accuracy a default.
+  ['lat', entry => entry.lat ?? NaN],
+  ['lon', entry => entry.lon ?? NaN],
+  ['accuracyM', entry => entry.accuracyM ?? NaN],
   ['speedMs', entry => entry.speedMs],
   // Unlike toISOString, toJSON does not throw for a timestamp out of range.
   ['time', entry => new Date(entry.at).toJSON()],
-  ['type', entry => entry.type],
   ['distanceM', ({distanceM}) => distanceM && round(distanceM, 1)],
   ['profile', entry => entry.profile],
   ['rejected', entry => entry.rejected],
+  ['operationId', entry => entry.operationId],
 ];

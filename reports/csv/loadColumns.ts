@@ -1,4 +1,5 @@
 import {groupBy} from 'es-toolkit/array';
+import {memoize} from 'es-toolkit/function';
 import {round} from 'es-toolkit/math';
 import type {TFunction} from 'i18next';
 import type {SqlExecutor} from '../../database/connection';
@@ -40,14 +41,24 @@ function toLoadColumn([
   header,
   getValue,
 ]: CsvColumn<Operation>): CsvColumn<LoadRow> {
-  return [header, row => getValue(row.operation)];
+  // A translation costs more than the rest of the row.
+  const getCachedValue = memoize(getValue);
+  return [header, row => getCachedValue(row.operation)];
 }
 
-function formatSource({operation, event}: LoadRow, t: TFunction): string {
-  if (isManualOperation(operation)) {
-    return t('common.enteredByHand');
-  }
-  return t(event ? 'csv.gps' : 'csv.added');
+function createSourceColumn(t: TFunction): CsvColumn<LoadRow> {
+  const labels = {
+    manual: t('common.enteredByHand'),
+    gps: t('csv.gps'),
+    added: t('csv.added'),
+  };
+  return [
+    t('csv.source'),
+    ({operation, event}) =>
+      isManualOperation(operation)
+        ? labels.manual
+        : labels[event ? 'gps' : 'added'],
+  ];
 }
 
 export function listLoadColumns(
@@ -69,7 +80,7 @@ export function listLoadColumns(
       t('csv.longitude'),
       ({event}) => event && round(event.lon, COORDINATE_DIGITS),
     ],
-    [t('csv.source'), row => formatSource(row, t)],
+    createSourceColumn(t),
     [
       t('csv.note'),
       ({correction}) => correction && formatCorrectionCause(correction, t),

@@ -51,19 +51,25 @@ function createStatus(
   return createText('mark', t(`pdf.events.${key}`));
 }
 
-/** `event` is the only one in its row. */
+function isStartInside({events}: CrossingsItem, record: OperationRecord) {
+  return events[0].type === 'exit' && events[0] === record.events[0];
+}
+
+function isEndInside({events}: CrossingsItem, record: OperationRecord) {
+  return events[0].type === 'enter' && events[0] === record.events.at(-1);
+}
+
 function describeMissingEvent(
-  event: ZoneEvent,
-  {events}: OperationRecord,
+  item: CrossingsItem,
+  record: OperationRecord,
   t: TFunction,
 ): string {
-  if (event.type === 'exit' && event === events[0]) {
+  if (isStartInside(item, record)) {
     return t('pdf.events.startedInside');
   }
-  if (event.type === 'enter' && event === events.at(-1)) {
-    return t('pdf.events.endedInside');
-  }
-  return t('pdf.events.notRecorded');
+  return isEndInside(item, record)
+    ? t('pdf.events.endedInside')
+    : t('pdf.events.notRecorded');
 }
 
 function createEventCell(
@@ -74,10 +80,7 @@ function createEventCell(
 ): Block {
   const event = item.events.find(candidate => candidate.type === type);
   if (!event) {
-    return createText(
-      'subtitle',
-      describeMissingEvent(item.events[0], record, t),
-    );
+    return createText('subtitle', describeMissingEvent(item, record, t));
   }
   const time = joinDetails(
     formatTime(event.at, record.operation.utcOffsetMin, 'seconds'),
@@ -93,10 +96,27 @@ function createEventCell(
   ]);
 }
 
-function formatTimeInZone({events: [entry, exit]}: CrossingsItem): string {
-  // The exit can precede the entry if the clock stepped back between them.
-  return exit && exit.at >= entry.at
-    ? formatDuration(exit.at - entry.at)
+function getTimeInZoneMs(
+  item: CrossingsItem,
+  record: OperationRecord,
+): number | null {
+  const [firstEvent, secondEvent] = item.events;
+  const {startedAt, endedAt} = record.operation;
+  if (secondEvent) {
+    return secondEvent.at - firstEvent.at;
+  }
+  if (isStartInside(item, record)) {
+    return firstEvent.at - startedAt;
+  }
+  return isEndInside(item, record) && endedAt !== null
+    ? endedAt - firstEvent.at
+    : null;
+}
+
+function formatTimeInZone(durationMs: number | null): string {
+  // It is negative after a clock step or an edit of the operation's times.
+  return durationMs !== null && durationMs > 0
+    ? formatDuration(durationMs)
     : EMPTY_VALUE;
 }
 
@@ -112,6 +132,6 @@ export function createCrossingsCells(
       : createText('figure', String(item.loadNumber)),
     createEventCell('enter', item, record, localization),
     createEventCell('exit', item, record, localization),
-    createText('body', formatTimeInZone(item)),
+    createText('body', formatTimeInZone(getTimeInZoneMs(item, record))),
   ];
 }

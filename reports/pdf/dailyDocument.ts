@@ -11,7 +11,7 @@ import {
 import type {Localization} from '../../utils/localization';
 import {formatVehicleName, joinDetails} from '../../utils/textFormatters';
 import {createFigureColumns, type GroupColumn} from './figureColumns';
-import {formatDayOffset} from './formatters';
+import {formatDayOffset, formatWrappingTimeRange} from './formatters';
 import {createStack, createText} from './layout/blocks';
 import type {PdfDocument} from './layout/document';
 import type {Section} from './layout/paginate';
@@ -30,17 +30,17 @@ import {
   type OperationItem,
 } from './summaryParts';
 
-function listOperationColumns({
-  t,
-  formatTimeRange,
-}: Localization): TableColumn<OperationItem>[] {
+function listOperationColumns(
+  localization: Localization,
+): TableColumn<OperationItem>[] {
+  const {t} = localization;
   return [
     {
       title: t('pdf.daily.time'),
       widthPt: 66,
       createCell: ({operation}) =>
         createStack(
-          createText('body', formatTimeRange(operation)),
+          createText('body', formatWrappingTimeRange(operation, localization)),
           createText(
             'caption',
             formatDayOffset(operation.endedAt, operation, t),

@@ -12,11 +12,11 @@ import type {Localization} from '../../utils/localization';
 import {formatCoordinates, joinDetails} from '../../utils/textFormatters';
 import {createCrossingsCells} from './crossingsCells';
 import {
-  createFittedText,
   createRow,
   createStack,
   createText,
   deferBlock,
+  EMPTY_BLOCK,
   type Block,
   type Column,
 } from './layout/blocks';
@@ -40,12 +40,16 @@ function listColumns(t: TFunction): TitledColumn[] {
 }
 
 /** A row without QR codes. */
-function createTextRow(title: string, caption: string, loadLabel = ''): Block {
+function createTextRow(
+  title: string,
+  caption: string,
+  loadCell = EMPTY_BLOCK,
+): Block {
   return createRow(
     'event',
     [LOAD_COLUMN, {}],
     [
-      createFittedText('figure', 'value', loadLabel),
+      loadCell,
       createStack(createText('value', title), createText('caption', caption)),
     ],
   );
@@ -67,8 +71,8 @@ function createAddedLoadsRow(
       loadAt === null && t('pdf.events.noTime'),
     ),
     loadCount > 1
-      ? `${firstLoadNumber}–${lastLoadNumber}`
-      : `${firstLoadNumber}`,
+      ? createText('value', `${firstLoadNumber}–${lastLoadNumber}`)
+      : createText('figure', String(firstLoadNumber)),
   );
 }
 

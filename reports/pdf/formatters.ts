@@ -40,6 +40,14 @@ export function formatChargeList(
   return joinFigures(charges.map(formatMoney));
 }
 
+/** Example: `9:45 AM – 2:36 PM`. A line can break only after the dash. */
+export function formatWrappingTimeRange(
+  operation: Operation,
+  {formatTimeRange}: Localization,
+): string {
+  return formatTimeRange(operation).replace(/([^–]) /g, `$1${NO_BREAK_SPACE}`);
+}
+
 /** Example: `+1 day`. Null if `timestampMs` is on the operation's own date. */
 export function formatDayOffset(
   timestampMs: number | null,

@@ -3,6 +3,7 @@ import type {Block} from './layout/blocks';
 import {html} from './layout/html';
 import {QR_CODE_SIZE_PT} from './layout/styles';
 
+/** Of the eight masks, it has the lowest mean penalty score for geo URIs. */
 const MASK_PATTERN = 2;
 
 /** Returns an SVG path with one rectangle per horizontal run of dark modules. */

@@ -1,11 +1,12 @@
 import {chunk, compact} from 'es-toolkit/array';
 import type {Settings} from '../../models/settings';
 import {
-  createFittedText,
   createRow,
   createSpacer,
   createStack,
   createText,
+  fitsOnOneLine,
+  getFlexibleWidthPt,
   type Block,
   type Column,
 } from './layout/blocks';
@@ -69,18 +70,22 @@ export function createDetailGrid(details: LabelledValue[]): Section[] {
   }));
 }
 
-export function createFigurePanel(figures: LabelledValue[]): Section {
-  const cells = figures.flatMap(({label, value}) =>
-    value
-      ? [
-          createStack(
-            createFittedText('figure', 'heading', value),
-            createText('subtitle', label),
-          ),
-        ]
-      : [],
+/** If one figure is too long for its cell, all of them use a smaller size. */
+export function createFigurePanel(candidates: LabelledValue[]): Section {
+  const figures = candidates.flatMap(({label, value}) =>
+    value ? [{label, value}] : [],
   );
-  const columns = cells.map((): Column => ({align: 'center'}));
+  const columns = figures.map((): Column => ({align: 'center'}));
+  const cellWidthPt = getFlexibleWidthPt(columns, CONTENT_WIDTH_PT);
+  const isLarge = figures.every(({value}) =>
+    fitsOnOneLine('figure', value, cellWidthPt),
+  );
+  const cells = figures.map(({label, value}) =>
+    createStack(
+      createText(isLarge ? 'figure' : 'heading', value),
+      createText('subtitle', label),
+    ),
+  );
   return {rows: [createRow('panel', columns, cells)]};
 }
 

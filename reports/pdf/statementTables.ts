@@ -4,7 +4,12 @@ import {groupByField, type Totals} from '../../models/totals';
 import type {Localization} from '../../utils/localization';
 import {formatVehicleName, joinDetails} from '../../utils/textFormatters';
 import {createFigureColumns, type GroupColumn} from './figureColumns';
-import {formatChargeList, formatDayOffset, formatRateList} from './formatters';
+import {
+  formatChargeList,
+  formatDayOffset,
+  formatRateList,
+  formatWrappingTimeRange,
+} from './formatters';
 import {createStack, createText} from './layout/blocks';
 import type {Section} from './layout/paginate';
 import {addCaption, createTable, type TableColumn} from './layout/table';
@@ -73,18 +78,17 @@ export function createFieldTable(
   );
 }
 
-function createDateColumn({
-  t,
-  formatDate,
-  formatTimeRange,
-}: Localization): TableColumn<OperationItem> {
+function createDateColumn(
+  localization: Localization,
+): TableColumn<OperationItem> {
+  const {t, formatDate} = localization;
   return {
     title: t('pdf.statement.date'),
     widthPt: 69,
     createCell: ({operation}) =>
       createStack(
         createText('body', formatDate(operation.localDate, 'short')),
-        createText('caption', formatTimeRange(operation)),
+        createText('caption', formatWrappingTimeRange(operation, localization)),
         createText('caption', formatDayOffset(operation.endedAt, operation, t)),
         createText('mark', operation.billedAt !== null && t('common.billed')),
       ),

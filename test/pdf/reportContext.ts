@@ -12,6 +12,7 @@ import {
 import {createLocalization} from '../../utils/localization';
 import {buildVehicle} from '../builders';
 import {seedDatabase} from '../seedDatabase';
+import {BUSINESS} from './samples';
 
 export interface ReportOptions {
   records?: OperationRecord[];
@@ -30,8 +31,7 @@ export async function createReportContext({
   await seedDatabase(database, {vehicles, records});
   const settings = {
     ...getDefaultSettings(locale),
-    businessName: 'Brookfield Contracting',
-    businessAddress: '4 Mill Road\nBrookfield BR1 2CD',
+    ...BUSINESS,
     ...settingOverrides,
   };
   const progressRatios: number[] = [];

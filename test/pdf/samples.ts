@@ -21,6 +21,15 @@ export const AMERICAN_LOCALE: DeviceLocale = {
   uses24HourClock: false,
 };
 
+export const BUSINESS = {
+  businessName: 'Brookfield Contracting',
+  businessAddress: '4 Mill Road\nBrookfield BR1 2CD',
+};
+
+/** 80 characters, the maximum. */
+export const LONG_NAME =
+  'Landwirtschaftliche Betriebsgemeinschaft Müller & Söhne <Nord> Großenkneten GbR.';
+
 export const MARCH = {startDate: '2027-03-01', endDate: '2027-03-31'};
 
 export const SLURRY_DETAILS = {

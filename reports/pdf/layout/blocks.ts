@@ -42,17 +42,12 @@ export function createText(
   });
 }
 
-/** Uses `compactStyle` if `text` does not fit on one line in `style`. */
-export function createFittedText(
+export function fitsOnOneLine(
   style: TextStyle,
-  compactStyle: TextStyle,
   text: string,
-): Block {
-  return widthPt => {
-    const lineWidthEm = widthPt / TEXT_STYLES[style].sizePt;
-    const isFitting = estimateLineCount(text, lineWidthEm) === 1;
-    return createText(isFitting ? style : compactStyle, text)(widthPt);
-  };
+  widthPt: number,
+): boolean {
+  return estimateLineCount(text, widthPt / TEXT_STYLES[style].sizePt) === 1;
 }
 
 export function createSpacer(heightPt: number): Block {
@@ -78,7 +73,11 @@ export function createStack(...blocks: Block[]): Block {
   };
 }
 
-function getFlexibleWidthPt(columns: Column[], rowWidthPt: number): number {
+/** Returns the width of each column that has no `widthPt`. */
+export function getFlexibleWidthPt(
+  columns: Column[],
+  rowWidthPt: number,
+): number {
   const fixedWidthsPt = compact(columns.map(column => column.widthPt));
   const usedWidthPt = sum(fixedWidthsPt) + (columns.length - 1) * COLUMN_GAP_PT;
   return (rowWidthPt - usedWidthPt) / (columns.length - fixedWidthsPt.length);

@@ -3,7 +3,7 @@ import type {Localization} from '../../../utils/localization';
 import {joinDetails} from '../../../utils/textFormatters';
 import type {Box} from './blocks';
 import {html, type Html} from './html';
-import {paginateSections, type Section} from './paginate';
+import {measureSections, paginateSections, type Section} from './paginate';
 import {getPaperSize} from './paper';
 import {BOTTOM_MARGIN_PT, createStylesheet, TOP_MARGIN_PT} from './styles';
 
@@ -31,7 +31,8 @@ export async function renderDocument(
 ): Promise<Omit<PdfRequest, 'outputPath'>> {
   const paperSize = getPaperSize(countryCode);
   const contentHeightPt = paperSize.heightPt - TOP_MARGIN_PT - BOTTOM_MARGIN_PT;
-  const pages = await paginateSections(sections, contentHeightPt, onProgress);
+  const measuredSections = await measureSections(sections, onProgress);
+  const pages = paginateSections(measuredSections, contentHeightPt);
   const body = pages.map((boxes, index) => {
     const pageLabel = joinDetails(
       t('common.appName'),

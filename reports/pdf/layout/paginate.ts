@@ -3,7 +3,11 @@ import {yieldToUi} from '../../yieldToUi';
 import {createSpacer, EMPTY_BLOCK, type Block, type Box} from './blocks';
 import {CONTENT_WIDTH_PT} from './styles';
 
-const SECTION_GAP_PT = 15;
+const SECTION_GAP = createSpacer(15)(CONTENT_WIDTH_PT);
+/** A section up to this height moves to the next page instead of breaking. */
+const MAX_UNBROKEN_HEIGHT_PT = 180;
+/** Each report renders the progress indicator. */
+const ROWS_PER_PROGRESS_REPORT = 10;
 
 /** Pages break only between rows. A section without rows is omitted. */
 export interface Section {
@@ -12,38 +16,65 @@ export interface Section {
   rows: Block[];
 }
 
+interface MeasuredSection {
+  header: Box;
+  rows: Box[];
+}
+
+/** Lays out every row, which is where QR codes are encoded and cells formatted. */
+export async function measureSections(
+  sections: Section[],
+  onProgress: (ratio: number) => void,
+): Promise<MeasuredSection[]> {
+  const rowCount = sumBy(sections, section => section.rows.length);
+  const measuredSections: MeasuredSection[] = [];
+  let measuredRowCount = 0;
+
+  for (const {header = EMPTY_BLOCK, rows} of sections) {
+    const boxes: Box[] = [];
+    for (const row of rows) {
+      if (measuredRowCount % ROWS_PER_PROGRESS_REPORT === 0) {
+        onProgress(measuredRowCount / rowCount);
+      }
+      await yieldToUi();
+      boxes.push(row(CONTENT_WIDTH_PT));
+      measuredRowCount += 1;
+    }
+    measuredSections.push({header: header(CONTENT_WIDTH_PT), rows: boxes});
+  }
+  return measuredSections;
+}
+
 function sumHeightsPt(boxes: Box[]): number {
   return sumBy(boxes, box => box.heightPt);
 }
 
-/** Returns the boxes of each page. `onProgress` is called at each page break. */
-export async function paginateSections(
-  sections: Section[],
+/** Returns the groups of rows that must share a page. */
+function groupRows(rows: Box[]): Box[][] {
+  const isShort =
+    rows.length > 0 && sumHeightsPt(rows) <= MAX_UNBROKEN_HEIGHT_PT;
+  return isShort ? [rows] : rows.map(row => [row]);
+}
+
+/** Returns the boxes of each page. */
+export function paginateSections(
+  sections: MeasuredSection[],
   contentHeightPt: number,
-  onProgress: (ratio: number) => void,
-): Promise<Box[][]> {
-  const rowCount = sumBy(sections, section => section.rows.length);
-  const gap = createSpacer(SECTION_GAP_PT)(CONTENT_WIDTH_PT);
+): Box[][] {
   const fullPages: Box[][] = [];
   let page: Box[] = [];
-  let completedRowCount = 0;
 
-  for (const section of sections) {
-    const header = (section.header ?? EMPTY_BLOCK)(CONTENT_WIDTH_PT);
-    let leadingBoxes = page.length > 0 ? [gap, header] : [header];
-    for (const layOutRow of section.rows) {
-      const row = layOutRow(CONTENT_WIDTH_PT);
-      const extendedPage = [...page, ...leadingBoxes, row];
-      if (page.length === 0 || sumHeightsPt(extendedPage) <= contentHeightPt) {
-        page = extendedPage;
+  for (const {header, rows} of sections) {
+    for (const [index, group] of groupRows(rows).entries()) {
+      const addedBoxes = index === 0 ? [SECTION_GAP, header, ...group] : group;
+      if (page.length === 0) {
+        page = [header, ...group];
+      } else if (sumHeightsPt([...page, ...addedBoxes]) <= contentHeightPt) {
+        page.push(...addedBoxes);
       } else {
         fullPages.push(page);
-        page = [header, row];
-        onProgress(completedRowCount / rowCount);
+        page = [header, ...group];
       }
-      leadingBoxes = [];
-      completedRowCount += 1;
-      await yieldToUi();
     }
   }
   return [...fullPages, page];

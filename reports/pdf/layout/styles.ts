@@ -112,6 +112,11 @@ export function createStylesheet({widthPt, heightPt}: PaperSize): Html {
     ${ROW_RULES.join('')}
     .row-letterhead, .row-total { border-color: ${colors.primary}; }
     .row-panel { align-items: flex-end; border-radius: 8pt; background: ${colors.tint}; }
+    .row-panel .cell { position: relative; }
+    .row-panel .cell + .cell::before {
+      content: ''; position: absolute; top: 0; bottom: 0; left: -${COLUMN_GAP_PT / 2}pt;
+      border-left: 0.75pt solid ${colors.surface};
+    }
     .row-notice { border-radius: 6pt; background: ${colors.warningBackground}; }
     .row-event, .row-event .row { align-items: center; }
   `);
