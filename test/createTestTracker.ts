@@ -20,7 +20,7 @@ import {
 import {seedDatabase, type SeedData} from './seedDatabase';
 
 /** Distance from the zone centre at which a trip turns around. */
-export const FIELD_DISTANCE_M = 400;
+const FIELD_DISTANCE_M = 400;
 const DRIVE_SPEED_MS = 10;
 
 /** A vehicle on a straight road through the zone centre, with fixes at 1 Hz. */
@@ -150,10 +150,11 @@ export async function startTestOperation(
 
 /** Kills the process of `app`, and starts another on what it had committed. */
 export async function restartProcess(app: TestTracker): Promise<TestTracker> {
-  const {sqlDatabase} = await createMemoryDatabase(
-    app.sqlDatabase.connection.export(),
-  );
-  app.sqlDatabase.connection.close();
+  const {connection} = app.sqlDatabase;
+  // The savepoint makes ROLLBACK valid whether or not a transaction is open.
+  connection.run('SAVEPOINT process_kill; ROLLBACK');
+  const {sqlDatabase} = await createMemoryDatabase(connection.export());
+  connection.close();
   const nextApp = createProcess(
     sqlDatabase,
     new FakeClock(app.clock.now()),

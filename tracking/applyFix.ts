@@ -10,7 +10,7 @@ import type {Operation} from '../models/operation';
 import {isPaused} from '../models/operationRecord';
 import type {ZoneEvent} from '../models/zoneEvent';
 import type {ActiveOperation} from './activeOperation';
-import {removeMovedLoad} from './record/movedLoadEdits';
+import {settlePendingRemoval} from './pendingRemoval';
 import {patchOperation} from './record/recomputeRecord';
 
 interface FixResult {
@@ -35,21 +35,6 @@ function createZoneEvent(
     accuracyM,
     at,
   };
-}
-
-function appendEvent(
-  active: ActiveOperation,
-  event: ZoneEvent,
-  now: number,
-): ActiveOperation {
-  const record = {...active.record, events: [...active.record.events, event]};
-  return event.counted && active.hasPendingRemoval
-    ? {
-        ...active,
-        record: removeMovedLoad(record, event, now),
-        hasPendingRemoval: false,
-      }
-    : {...active, record};
 }
 
 /** Returns the state after `fix`. It performs no I/O. */
@@ -82,12 +67,13 @@ export function applyFix(
     },
   );
 
-  const active = {...previous, record, counting, visitState};
   const event =
     outcome.sideChange && createZoneEvent(operation, fix, outcome.sideChange);
-  return {
-    active: event ? appendEvent(active, event, now) : active,
-    outcome,
-    event,
+  const active = {
+    ...previous,
+    record: event ? {...record, events: [...record.events, event]} : record,
+    counting,
+    visitState,
   };
+  return {active: settlePendingRemoval(active, event, now), outcome, event};
 }

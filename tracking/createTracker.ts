@@ -81,14 +81,11 @@ export function createTracker(
   const permissionStopwatch = createStopwatch(clock);
   const runtime = createRuntime(dependencies, listener, onTick);
 
-  function enqueue<Parameters extends unknown[], Result>(
-    task: (
-      runtime: Runtime,
-      ...parameters: Parameters
-    ) => Result | Promise<Result>,
-    ...parameters: Parameters
+  function enqueue<Arguments extends unknown[], Result>(
+    task: (runtime: Runtime, ...args: Arguments) => Result | Promise<Result>,
+    ...args: Arguments
   ): Promise<Result> {
-    return queue.runExclusive(() => task(runtime, ...parameters));
+    return queue.runExclusive(() => task(runtime, ...args));
   }
 
   async function refreshPermissions() {

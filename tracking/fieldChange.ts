@@ -2,6 +2,7 @@ import {carryOverVisit} from '../counting/visitTracking';
 import type {OperationSetup} from '../models/operation';
 import type {OperationRecord} from '../models/operationRecord';
 import type {ActiveOperation} from './activeOperation';
+import {isOnCountedSide, markVisitHandedOver} from './pendingRemoval';
 import {addLoad, findLastLoad, removeLoad} from './record/loadEdits';
 import type {FieldChange} from './trackerTypes';
 
@@ -29,12 +30,6 @@ export function getNextSetup(
   };
 }
 
-/** Spreading counts a load as it leaves the zone, harvesting as it arrives. */
-function isLoadOnBoardCounted({record, counting}: ActiveOperation): boolean {
-  const isInside = counting.side === 'inside';
-  return record.operation.mode === 'spreading' ? !isInside : isInside;
-}
-
 /** Carries the tracking state of `ended` over, and assigns the load on board. */
 export function handOverToNextField(
   ended: ActiveOperation,
@@ -53,11 +48,15 @@ export function handOverToNextField(
     return {finishedRecord: ended.record, next};
   }
 
-  const isCounted = isLoadOnBoardCounted(ended);
+  const isCounted = isOnCountedSide(ended);
   if (loadOnBoard === 'finished_field' && !isCounted) {
     return {
       finishedRecord: addLoad(ended.record, now, origin),
-      next: {...next, hasPendingRemoval: true},
+      next: {
+        ...next,
+        visitState: markVisitHandedOver(next.visitState),
+        hasPendingRemoval: true,
+      },
     };
   }
   const load = findLastLoad(ended.record);

@@ -12,25 +12,28 @@ function resumeCounting({store, watchdog, location}: Runtime) {
   location.restart();
 }
 
-export function handlePermissions(
-  runtime: Runtime,
-  permissions: PermissionState,
-): void {
-  if (isEqual(permissions, runtime.permissions)) {
-    return;
-  }
+function applyPermissions(runtime: Runtime, permissions: PermissionState) {
   const wasBlocked = getBlocker(runtime) !== null;
   runtime.permissions = permissions;
-
   if (runtime.store.getActive()) {
     if (wasBlocked && !getBlocker(runtime)) {
       resumeCounting(runtime);
     }
     publishState(runtime);
-  } else {
-    updateLocationRequest(runtime);
-    // No tick retries a screen's request that failed under the old permissions.
-    runtime.location.synchronize();
   }
   runtime.listener.onPermissionsChange(permissions);
+}
+
+export function handlePermissions(
+  runtime: Runtime,
+  permissions: PermissionState,
+): void {
+  if (!isEqual(permissions, runtime.permissions)) {
+    applyPermissions(runtime, permissions);
+  }
+  if (!runtime.store.getActive()) {
+    updateLocationRequest(runtime);
+    // Without an operation there is no tick to retry a failed start or stop.
+    runtime.location.synchronize();
+  }
 }

@@ -31,7 +31,7 @@ export async function resumeStoredOperation(runtime: Runtime): Promise<void> {
 function assertCanStart(runtime: Runtime) {
   const activeId = runtime.store.getActive()?.record.operation.id;
   if (activeId) {
-    throw new Error(`No operation must be active, received ${activeId}`);
+    throw new Error(`activeOperationId must be null, received ${activeId}`);
   }
   const blocker = getBlocker(runtime);
   if (blocker) {

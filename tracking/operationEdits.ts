@@ -1,38 +1,22 @@
-import type {Database, SqlExecutor} from '../database/connection';
 import {markOperationDeleted} from '../database/deletedOperationRepository';
 import {saveOperationRecord} from '../database/operationRecords';
-import {
-  deleteOperation,
-  findOperation,
-  saveOperations,
-} from '../database/operationRepository';
+import {deleteOperation} from '../database/operationRepository';
 import {MIN_REASON_LENGTH} from '../models/correction';
 import {MAX_NOTE_LENGTH} from '../models/entity';
 import {getLocalDate} from '../models/localDate';
-import {
-  operationSchema,
-  type NameSnapshot,
-  type Operation,
-  type OperationDetails,
-} from '../models/operation';
-import type {OperationRecord} from '../models/operationRecord';
+import {operationSchema, type OperationDetails} from '../models/operation';
 import type {Price} from '../models/price';
-import type {Clock} from '../services/Clock';
-import type {Localization} from '../utils/localization';
+import {
+  editEndedRecord,
+  patchEndedOperations,
+  type EditContext,
+} from './editTransactions';
 import {resolveFinding} from './record/findingEdits';
 import {setLoadCount} from './record/loadEdits';
-import {
-  getNextUpdatedAt,
-  patchOperation,
-  recomputeRecord,
-} from './record/recomputeRecord';
-import {createRecord, readCopiedValues, readEndedRecord} from './storedRecords';
+import {patchOperation, recomputeRecord} from './record/recomputeRecord';
+import {createRecord, readEndedRecord, refreshSnapshot} from './storedRecords';
 
-export interface EditContext {
-  database: Database;
-  clock: Clock;
-  localization: Localization;
-}
+export type {EditContext};
 
 export interface ReviewResult {
   finalCount: number;
@@ -47,41 +31,20 @@ export interface OperationChanges extends OperationDetails {
   price: Price | null;
 }
 
-function editEndedRecord(
-  {database, clock, localization}: EditContext,
-  operationId: string,
-  edit: (
-    record: OperationRecord,
-    transaction: SqlExecutor,
-  ) => OperationRecord | Promise<OperationRecord>,
-): Promise<void> {
-  return database.runTransaction(async transaction => {
-    const storedRecord = await readEndedRecord(transaction, operationId);
-    const editedRecord = await edit(storedRecord, transaction);
-    const record = recomputeRecord(editedRecord, clock.now(), localization.t);
-    await saveOperationRecord(transaction, record, storedRecord);
-  });
-}
-
-/** Skips each operation that is not ended, or for which `getChanges` returns null. */
-function patchEndedOperations(
-  {database, clock}: EditContext,
-  operationIds: string[],
-  getChanges: (operation: Operation) => Partial<Operation> | null,
-): Promise<void> {
-  return database.runTransaction(async transaction => {
-    for (const operationId of operationIds) {
-      const operation = await findOperation(transaction, operationId);
-      const changes = operation?.status === 'ended' && getChanges(operation);
-      if (changes) {
-        const updatedAt = getNextUpdatedAt(operation, clock.now());
-        await saveOperations(transaction, [
-          {...operation, ...changes, updatedAt},
-        ]);
-      }
-    }
-  });
-}
+/** Validates OperationChanges, and drops any other property. */
+const changesSchema = operationSchema.pick({
+  vehicleId: true,
+  farmId: true,
+  fieldId: true,
+  mode: true,
+  capacity: true,
+  material: true,
+  driverName: true,
+  target: true,
+  startedAt: true,
+  endedAt: true,
+  price: true,
+});
 
 export function resolveEndedFinding(
   context: EditContext,
@@ -124,37 +87,18 @@ export function saveReview(
   });
 }
 
-/** Keeps the stored names of the vehicle, farm and field that stay the same. */
-async function refreshSnapshot(
-  transaction: SqlExecutor,
-  operation: Operation,
-  details: OperationDetails,
-): Promise<NameSnapshot> {
-  const {snapshot} = await readCopiedValues(transaction, details);
-  const selectSource = (idKey: 'vehicleId' | 'farmId' | 'fieldId') =>
-    details[idKey] === operation[idKey] ? operation.snapshot : snapshot;
-  return {
-    vehicle: selectSource('vehicleId').vehicle,
-    farmName: selectSource('farmId').farmName,
-    fieldName: selectSource('fieldId').fieldName,
-    areaHa: selectSource('fieldId').areaHa,
-  };
-}
-
 export function updateOperation(
   context: EditContext,
   operationId: string,
   changes: OperationChanges,
 ): Promise<void> {
-  return editEndedRecord(context, operationId, async (record, transaction) => ({
-    ...record,
-    operation: operationSchema.parse({
-      ...record.operation,
-      ...changes,
+  return editEndedRecord(context, operationId, async (record, transaction) =>
+    patchOperation(record, {
+      ...changesSchema.parse(changes),
       snapshot: await refreshSnapshot(transaction, record.operation, changes),
       localDate: getLocalDate(changes.startedAt, record.operation.utcOffsetMin),
     }),
-  }));
+  );
 }
 
 /** Stores an operation without a zone or events. Resolves with its id. */

@@ -19,7 +19,7 @@ import {vehicleIdentitySchema} from '../models/vehicle';
 import type {Clock} from '../services/Clock';
 
 /** Reads what an operation copies from its vehicle, farm and field. */
-export async function readCopiedValues(
+async function readCopiedValues(
   executor: SqlExecutor,
   {vehicleId, farmId, fieldId}: OperationDetails,
 ): Promise<Pick<Operation, 'snapshot' | 'price'>> {
@@ -36,6 +36,23 @@ export async function readCopiedValues(
     areaHa: field?.areaHa ?? null,
   };
   return {snapshot, price: vehicle.price};
+}
+
+/** Keeps the stored names of the vehicle, farm and field that stay the same. */
+export async function refreshSnapshot(
+  transaction: SqlExecutor,
+  operation: Operation,
+  details: OperationDetails,
+): Promise<NameSnapshot> {
+  const {snapshot} = await readCopiedValues(transaction, details);
+  const selectSource = (idKey: 'vehicleId' | 'farmId' | 'fieldId') =>
+    details[idKey] === operation[idKey] ? operation.snapshot : snapshot;
+  return {
+    vehicle: selectSource('vehicleId').vehicle,
+    farmName: selectSource('farmId').farmName,
+    fieldName: selectSource('fieldId').fieldName,
+    areaHa: selectSource('fieldId').areaHa,
+  };
 }
 
 /** Returns the record of a new active operation, without storing it. */
