@@ -29,10 +29,17 @@ export function listLoads(
     .map(correction => ({at: correction.loadAt, event: null, correction}));
 
   return [...countedLoads, ...addedLoads]
-    .sort((first, second) => getSortKey(first.at) - getSortKey(second.at))
+    .sort(compareByTime)
     .map((load, index) => ({...load, loadNumber: index + 1}));
 }
 
-function getSortKey(at: number | null): number {
-  return at ?? Number.MAX_SAFE_INTEGER;
+/** Sorts ascending, with unknown times last. */
+export function compareByTime(
+  first: Pick<Load, 'at'>,
+  second: Pick<Load, 'at'>,
+): number {
+  return (
+    (first.at ?? Number.MAX_SAFE_INTEGER) -
+    (second.at ?? Number.MAX_SAFE_INTEGER)
+  );
 }

@@ -11,6 +11,8 @@ import {zoneSchema, type Zone} from './zone';
 export const OPERATION_MODES = ['spreading', 'harvesting'] as const;
 export type OperationMode = (typeof OPERATION_MODES)[number];
 
+/** The largest count that a user can type. */
+export const MAX_LOAD_COUNT = 999;
 const MAX_UTC_OFFSET_MIN = 14 * 60;
 
 const targetSchema = z.discriminatedUnion('type', [

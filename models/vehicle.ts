@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {idSchema, MAX_NAME_LENGTH, timestampSchema} from './entity';
+import {createId, idSchema, MAX_NAME_LENGTH, timestampSchema} from './entity';
 import {priceSchema} from './price';
 import {capacitySchema} from './quantity';
 
@@ -39,3 +39,19 @@ export const vehicleIdentitySchema = vehicleSchema.pick({
   plate: true,
 });
 export type VehicleIdentity = z.infer<typeof vehicleIdentitySchema>;
+
+export function createBlankVehicle(createdAt: number): Vehicle {
+  return {
+    id: createId(),
+    type: 'slurry_tanker',
+    make: '',
+    model: '',
+    plate: '',
+    photoPath: null,
+    capacity: null,
+    price: null,
+    archivedAt: null,
+    createdAt,
+    updatedAt: createdAt,
+  };
+}

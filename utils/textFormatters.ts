@@ -1,6 +1,6 @@
 import {compact} from 'es-toolkit/array';
 import type {TFunction} from 'i18next';
-import type {NameSnapshot} from '../models/operation';
+import type {NameSnapshot, Operation} from '../models/operation';
 import type {VehicleIdentity} from '../models/vehicle';
 import type {Coordinates} from '../models/zone';
 
@@ -31,4 +31,12 @@ export function formatVehicleName(
 /** Returns the field's name, else the farm's, else "No field". */
 export function formatFieldName(snapshot: NameSnapshot, t: TFunction): string {
   return snapshot.fieldName ?? snapshot.farmName ?? t('common.noField');
+}
+
+/** Returns the field's name, else the farm's, else the mode. */
+export function formatOperationTitle(
+  {snapshot, mode}: Operation,
+  t: TFunction,
+): string {
+  return snapshot.fieldName ?? snapshot.farmName ?? t(`common.mode.${mode}`);
 }
