@@ -1,6 +1,9 @@
+export {default as CalendarArtwork} from './calendar.svg';
+export {default as FarmArtwork} from './farm.svg';
 export {default as ForageHarvesterArtwork} from './forage-harvester.svg';
 export {default as ForageWagonArtwork} from './forage-wagon.svg';
 export {default as Logo} from './logo.svg';
 export {default as SlurryTankerArtwork} from './slurry-tanker.svg';
 export {default as TractorArtwork} from './tractor.svg';
 export {default as TrailerArtwork} from './trailer.svg';
+export {default as ZoneArtwork} from './zone.svg';

@@ -1,0 +1,36 @@
+import {useServices} from '../../context/RuntimeContext';
+import {useLocalization} from '../../redux/hooks/hooks';
+import {createBackup} from '../../reports/backup/createBackup';
+import {Button} from '../common/Button';
+import {Upload} from '../common/icons';
+import {TaskProgress} from '../export/TaskProgress';
+import {useExport} from '../export/useExport';
+import {useUpdateSettings} from '../hooks/useUpdateSettings';
+
+export function BackupButton({variant}: {variant: 'primary' | 'secondary'}) {
+  const {t} = useLocalization();
+  const {clock} = useServices();
+  const updateSettings = useUpdateSettings();
+  const {exportFile, progressRatio} = useExport();
+
+  function shareBackup() {
+    // Records that change during the export may not be in the archive.
+    const lastBackupAt = clock.now();
+    return exportFile(createBackup, 'shareFile', () =>
+      updateSettings({lastBackupAt}),
+    );
+  }
+
+  return (
+    <>
+      <TaskProgress ratio={progressRatio} />
+      <Button
+        variant={variant}
+        size="small"
+        icon={Upload}
+        label={t('backup.create')}
+        onPress={shareBackup}
+      />
+    </>
+  );
+}

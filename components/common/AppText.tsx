@@ -1,0 +1,38 @@
+import {StyleSheet, Text, type TextProps} from 'react-native';
+import type {ColorRole} from '../../assets/colors/palette';
+import {useColors} from '../../context/ThemeContext';
+import {MAX_FONT_SCALES, typography, type TextVariant} from './typography';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorRole;
+  isCentered?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  isCentered = false,
+  style,
+  ...textProps
+}: AppTextProps) {
+  const colors = useColors();
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      style={[
+        styles.text,
+        typography[variant],
+        isCentered && styles.centered,
+        {color: colors[color]},
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  text: {flexShrink: 1, includeFontPadding: false},
+  centered: {textAlign: 'center'},
+});

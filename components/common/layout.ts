@@ -1,0 +1,34 @@
+import {StyleSheet} from 'react-native';
+
+export const SCREEN_PADDING = 16;
+export const CARD_RADIUS = 16;
+export const CONTROL_RADIUS = 14;
+export const MIN_TOUCH_SIZE = 48;
+export const MAIN_BUTTON_HEIGHT = 56;
+
+export const layout = StyleSheet.create({
+  fill: {flex: 1},
+  fixed: {flexShrink: 0},
+  row: {flexDirection: 'row', alignItems: 'center', gap: 12},
+  /** Its children have equal heights. */
+  buttonRow: {flexDirection: 'row', gap: 12},
+  wrappingRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 8,
+  },
+  /** Two children at opposite edges; the second wraps if they do not fit. */
+  spacedRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
+  stack: {gap: 12},
+  screenContent: {flexGrow: 1, padding: SCREEN_PADDING, gap: 12},
+  /** For a virtualized list whose rows join into one card. */
+  listContent: {flexGrow: 1, padding: SCREEN_PADDING},
+  listHeader: {gap: 12, paddingBottom: 12},
+});

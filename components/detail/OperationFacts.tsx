@@ -1,0 +1,72 @@
+import type {Operation} from '../../models/operation';
+import {getCharge, getTotalQuantity} from '../../models/operationFigures';
+import {getZoneCenter} from '../../models/zone';
+import {useLocalization} from '../../redux/hooks/hooks';
+import {formatDuration} from '../../utils/durationFormatters';
+import {formatCoordinates, joinDetails} from '../../utils/textFormatters';
+import {CardList} from '../common/Card';
+import {SwitchRow} from '../common/SwitchRow';
+import {ValueRow} from '../common/ValueRow';
+import {useSetBilled} from '../statement/useSetBilled';
+
+export function OperationFacts({operation}: {operation: Operation}) {
+  const {
+    t,
+    formatArea,
+    formatMoney,
+    formatPrice,
+    formatQuantity,
+    formatRate,
+    formatTimeRange,
+  } = useLocalization();
+  const setBilled = useSetBilled();
+  const {capacity, pausedDurationMs, price, zone} = operation;
+  const {areaHa} = operation.snapshot;
+  const quantity = getTotalQuantity(operation);
+  const charge = getCharge(operation);
+
+  const facts = [
+    {label: t('detail.time'), value: formatTimeRange(operation)},
+    {
+      label: t('detail.pause'),
+      value: pausedDurationMs > 0 && formatDuration(pausedDurationMs),
+    },
+    {label: t('common.material'), value: operation.material},
+    {
+      label: t('operationForm.capacity'),
+      value: capacity && formatQuantity(capacity),
+    },
+    {
+      label: t('farms.area'),
+      value:
+        areaHa !== null &&
+        joinDetails(
+          formatArea(areaHa),
+          quantity && formatRate(quantity, areaHa),
+        ),
+    },
+    {label: t('common.driver'), value: operation.driverName},
+    {
+      label: t('detail.zoneCenter'),
+      value: zone && formatCoordinates(getZoneCenter(zone)),
+    },
+    {
+      label: t('common.price'),
+      value:
+        price && joinDetails(formatPrice(price), charge && formatMoney(charge)),
+    },
+  ];
+
+  return (
+    <CardList>
+      {facts.map(({label, value}) =>
+        value ? <ValueRow key={label} label={label} value={value} /> : null,
+      )}
+      <SwitchRow
+        label={t('common.billed')}
+        value={operation.billedAt !== null}
+        onChange={isBilled => setBilled([operation], isBilled)}
+      />
+    </CardList>
+  );
+}

@@ -1,0 +1,95 @@
+import {useNavigation} from '@react-navigation/native';
+import {View} from 'react-native';
+import {findById} from '../../models/masterData';
+import {isManualOperation} from '../../models/operation';
+import type {OperationRecord} from '../../models/operationRecord';
+import {sumOperations} from '../../models/totals';
+import {useGetMasterDataQuery} from '../../redux/api/recordsApi';
+import {useLocalization} from '../../redux/hooks/hooks';
+import {summarizeCorrections} from '../../utils/correctionTexts';
+import {joinDetails} from '../../utils/textFormatters';
+import {Button} from '../common/Button';
+import {Pencil} from '../common/icons';
+import {layout} from '../common/layout';
+import {Notice} from '../common/Notice';
+import {useConfirm} from '../dialogs/useConfirm';
+import {UncheckedOperationCard} from '../operate/UncheckedOperationCard';
+import {TotalsCard} from '../records/TotalsCard';
+import {CycleChart} from '../review/CycleChart';
+import {WarningList} from '../review/WarningList';
+import {VehicleCard} from '../vehicles/VehicleCard';
+import {OperationFacts} from './OperationFacts';
+
+export function OperationSummary({record}: {record: OperationRecord}) {
+  const {t, formatDistance} = useLocalization();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const {operation, corrections} = record;
+  const {autoCount, finalCount, zone} = operation;
+  const vehicle = findById(
+    useGetMasterDataQuery().data?.vehicles ?? [],
+    operation.vehicleId,
+  );
+
+  async function openEditor(routeName: 'EndReview' | 'OperationEdit') {
+    if (
+      operation.billedAt === null ||
+      (await confirm(t('detail.editBilled', {returnObjects: true})))
+    ) {
+      navigation.navigate(routeName, {operationId: operation.id});
+    }
+  }
+
+  return (
+    <>
+      <TotalsCard totals={sumOperations([operation])} />
+      <VehicleCard
+        vehicle={operation.snapshot.vehicle}
+        photoPath={vehicle?.photoPath ?? null}
+        description={joinDetails(
+          t(`common.mode.${operation.mode}`),
+          zone &&
+            t('operate.repeat.zone', {radius: formatDistance(zone.radiusM)}),
+        )}
+      />
+      {operation.savedAt === null && operation.billedAt === null && (
+        <UncheckedOperationCard operation={operation} />
+      )}
+      {isManualOperation(operation) && (
+        <Notice
+          tone="info"
+          icon={Pencil}
+          title={t('common.enteredByHand')}
+          message={t('detail.noGpsRecord')}
+        />
+      )}
+      {!isManualOperation(operation) && finalCount !== autoCount && (
+        <Notice
+          tone="warning"
+          icon={Pencil}
+          title={t('detail.corrected', {autoCount, finalCount})}
+          message={summarizeCorrections(corrections, t)}
+        />
+      )}
+      <WarningList operation={operation} />
+      <OperationFacts operation={operation} />
+      <View style={layout.buttonRow}>
+        <Button
+          variant="secondary"
+          size="small"
+          label={t('detail.editCount')}
+          onPress={() => openEditor('EndReview')}
+          style={layout.fill}
+        />
+        <Button
+          variant="secondary"
+          size="small"
+          label={t('detail.editDetails')}
+          onPress={() => openEditor('OperationEdit')}
+          style={layout.fill}
+        />
+      </View>
+      <CycleChart record={record} />
+    </>
+  );
+}

@@ -1,0 +1,106 @@
+import {
+  createContext,
+  Fragment,
+  useCallback,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  StyleSheet,
+} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useColors} from '../../context/ThemeContext';
+import {useRequiredContext} from '../../context/useRequiredContext';
+import {createId} from '../../models/entity';
+import {FailureBanner} from './FailureProvider';
+
+/** The callbacks through which a dialog closes itself. */
+export interface DialogProps<Result> {
+  onSubmit: (result: Result) => void;
+  onCancel: () => void;
+}
+
+/** Resolves with the dialog's result, or with undefined if it is cancelled. */
+type OpenDialog = <Result>(
+  renderDialog: (props: DialogProps<Result>) => ReactNode,
+) => Promise<Result | undefined>;
+
+interface OpenedDialog {
+  id: string;
+  element: ReactNode;
+  onCancel: () => void;
+}
+
+const DialogContext = createContext<OpenDialog | null>(null);
+
+export function useOpenDialog(): OpenDialog {
+  return useRequiredContext(DialogContext, 'DialogContext');
+}
+
+/** All dialogs share one Modal: iOS cannot present one while another closes. */
+export function DialogProvider({children}: PropsWithChildren) {
+  const {scrim} = useColors();
+  const insets = useSafeAreaInsets();
+  const [dialog, setDialog] = useState<OpenedDialog | null>(null);
+
+  const openDialog = useCallback(
+    async <Result,>(
+      renderDialog: (props: DialogProps<Result>) => ReactNode,
+    ) => {
+      Keyboard.dismiss();
+      const result = await new Promise<Result | undefined>(resolve => {
+        const onCancel = () => resolve(undefined);
+        setDialog({
+          id: createId(),
+          element: renderDialog({onSubmit: resolve, onCancel}),
+          onCancel,
+        });
+      });
+      setDialog(null);
+      return result;
+    },
+    [],
+  );
+
+  return (
+    <DialogContext value={openDialog}>
+      {children}
+      {dialog ? (
+        <Modal
+          transparent
+          statusBarTranslucent
+          navigationBarTranslucent
+          onRequestClose={dialog.onCancel}>
+          <KeyboardAvoidingView
+            behavior="padding"
+            style={[
+              styles.overlay,
+              {backgroundColor: scrim, paddingTop: insets.top},
+            ]}>
+            {/* A stray tap in a shaking cab must not discard typed text. */}
+            <Pressable
+              aria-hidden
+              onPress={() => Keyboard.dismiss()}
+              tabIndex={-1}
+              style={styles.backdrop}
+            />
+            <Fragment key={dialog.id}>{dialog.element}</Fragment>
+          </KeyboardAvoidingView>
+          <FailureBanner />
+        </Modal>
+      ) : (
+        <FailureBanner />
+      )}
+    </DialogContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {flex: 1},
+  backdrop: {flexGrow: 1, minHeight: 16},
+});

@@ -1,0 +1,29 @@
+import {StyleSheet, View} from 'react-native';
+import {useLocalization} from '../../redux/hooks/hooks';
+import {AppText} from '../common/AppText';
+import {ProgressBar} from '../common/ProgressBar';
+
+interface TaskProgressProps {
+  /** Null while no task runs. */
+  ratio: number | null;
+  label?: string;
+}
+
+export function TaskProgress({ratio, label}: TaskProgressProps) {
+  const {t} = useLocalization();
+  const text = label ?? t('common.creatingFile');
+  return (
+    ratio !== null && (
+      <View style={styles.progress}>
+        <AppText variant="label" color="textMuted">
+          {text}
+        </AppText>
+        <ProgressBar ratio={ratio} accessibilityLabel={text} />
+      </View>
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: {gap: 6},
+});

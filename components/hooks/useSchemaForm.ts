@@ -1,0 +1,14 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useForm, type DefaultValues, type FieldValues} from 'react-hook-form';
+import type {z} from 'zod';
+
+/** A form whose typed text `schema` validates and converts on submit. */
+export function useSchemaForm<Input extends FieldValues, Output>(
+  schema: z.ZodType<Output, Input>,
+  defaultValues: DefaultValues<NoInfer<Input>>,
+) {
+  return useForm<Input, unknown, Output>({
+    resolver: zodResolver(schema),
+    defaultValues,
+  });
+}
