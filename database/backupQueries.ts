@@ -27,6 +27,7 @@ export type OperationVersion = Pick<
   | 'farmId'
   | 'fieldId'
   | 'status'
+  | 'receivedFixCount'
   | 'billedAt'
   | 'updatedAt'
 >;
@@ -52,7 +53,8 @@ export async function readStoredState(
 ): Promise<StoredState> {
   const catalog = await readCatalog(transaction);
   const versions = await transaction.execute<OperationVersion>(
-    `SELECT id, vehicleId, farmId, fieldId, status, billedAt, updatedAt
+    `SELECT id, vehicleId, farmId, fieldId, status, receivedFixCount, billedAt,
+       updatedAt
      FROM operations`,
   );
   return {

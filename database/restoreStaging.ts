@@ -19,6 +19,13 @@ const RECORD_TABLES = Object.values({
   zoneChanges: 'zone_changes',
 } satisfies Record<keyof OperationRecord, string>);
 
+/**
+ * Holds the index of ten seasons' random event ids. With the default page cache,
+ * applying those rows writes nine times as many bytes.
+ */
+const RESTORE_CACHE_SIZE_KIB = 32_000;
+const DEFAULT_CACHE_SIZE_KIB = 2_000;
+
 /** Captures the table, columns and values of an `upsertRows` statement. */
 const UPSERT_PATTERN = /^INSERT INTO ([\s\S]+)ON CONFLICT/;
 
@@ -39,6 +46,11 @@ async function createStagingTables(transaction: SqlExecutor): Promise<void> {
   );
 }
 
+async function releaseStaging(database: Database): Promise<void> {
+  await database.execute(`PRAGMA cache_size = -${DEFAULT_CACHE_SIZE_KIB}`);
+  await dropStagingTables(database);
+}
+
 /** Provides empty staging tables while `work` runs. */
 export async function runWithStagingTables<Result>(
   database: Database,
@@ -47,9 +59,10 @@ export async function runWithStagingTables<Result>(
   await dropStagingTables(database);
   await database.runTransaction(createStagingTables);
   try {
+    await database.execute(`PRAGMA cache_size = -${RESTORE_CACHE_SIZE_KIB}`);
     return await work();
   } finally {
-    await dropStagingTables(database).catch(() => {
+    await releaseStaging(database).catch(() => {
       // The result of `work` stands, and the next restore drops the tables.
     });
   }

@@ -1,3 +1,4 @@
+import {difference} from 'es-toolkit/array';
 import {z} from 'zod';
 import type {Catalog} from '../../database/backupQueries';
 import type {OperationRecord} from '../../models/operationRecord';
@@ -85,6 +86,14 @@ function parseManifest(bytes: Uint8Array): Manifest {
   return parseEntry(manifestSchema, json, MANIFEST_PATH);
 }
 
+/** Also detects a corrupted path in the manifest, which has no checksum. */
+function assertEntriesExist(listedPaths: string[], entryPaths: string[]): void {
+  const [missingPath] = difference(listedPaths, entryPaths);
+  if (missingPath !== undefined) {
+    throw new ArchiveError('damaged', `Entry ${missingPath} is missing`);
+  }
+}
+
 export async function openArchive(
   fileStore: FileStore,
   archivePath: string,
@@ -93,6 +102,11 @@ export async function openArchive(
   const prefix = findPathPrefix(zip.entryPaths);
   const {createdAt, checksums} = parseManifest(
     zip.readEntry(prefix + MANIFEST_PATH),
+  );
+  const listedPaths = Object.keys(checksums);
+  assertEntriesExist(
+    listedPaths.map(path => prefix + path),
+    zip.entryPaths,
   );
 
   async function readVerifiedEntry(path: string) {
@@ -120,7 +134,7 @@ export async function openArchive(
     catalogSchema,
   );
   validateCatalog(catalog);
-  const batchPaths = Object.keys(checksums).filter(path =>
+  const batchPaths = listedPaths.filter(path =>
     path.startsWith(`${OPERATION_DIRECTORY}/`),
   );
 

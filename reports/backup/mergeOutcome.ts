@@ -1,13 +1,29 @@
 import type {OperationVersion, StoredState} from '../../database/backupQueries';
+import type {Operation} from '../../models/operation';
 
 export type MergeOutcome =
   'new' | 'updated' | 'unchanged' | 'billedConflict' | 'deletedHere';
 
-/** What decides how an archived operation merges. */
-export type ArchivedVersion = Pick<
-  OperationVersion,
-  'id' | 'farmId' | 'fieldId' | 'updatedAt'
->;
+export type ArchivedVersion = ReturnType<typeof toArchivedVersion>;
+
+/** Keeps the properties that decide how an archived operation merges. */
+export function toArchivedVersion(operation: Operation) {
+  const {id, farmId, fieldId, receivedFixCount, updatedAt} = operation;
+  return {id, farmId, fieldId, receivedFixCount, updatedAt};
+}
+
+/**
+ * A copy with fewer fixes was backed up while the operation was running. It
+ * lacks the later loads, so it is the older copy even if it was edited last.
+ */
+function isNewerCopy(
+  archived: ArchivedVersion,
+  stored: OperationVersion,
+): boolean {
+  return archived.receivedFixCount === stored.receivedFixCount
+    ? archived.updatedAt > stored.updatedAt
+    : archived.receivedFixCount > stored.receivedFixCount;
+}
 
 /**
  * Deleting a farm or field clears the reference without changing `updatedAt`.
@@ -35,7 +51,7 @@ export function getMergeOutcome(
   if (stored.status !== 'ended') {
     return 'unchanged';
   }
-  const isNewer = archived.updatedAt > stored.updatedAt;
+  const isNewer = isNewerCopy(archived, stored);
   if (stored.billedAt !== null) {
     return isNewer ? 'billedConflict' : 'unchanged';
   }

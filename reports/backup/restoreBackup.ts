@@ -1,4 +1,3 @@
-import {pick} from 'es-toolkit/object';
 import {readStoredState, type StoredState} from '../../database/backupQueries';
 import {
   isConstraintViolation,
@@ -14,6 +13,7 @@ import {backupMutex} from './backupMutex';
 import {mergeCatalog} from './mergeCatalog';
 import {
   shouldRestoreOperation,
+  toArchivedVersion,
   type ArchivedVersion,
   type RestoreOptions,
 } from './mergeOutcome';
@@ -45,9 +45,9 @@ async function stageOperations(
       shouldRestoreOperation(operation, stored, options),
     );
     await stageRecords(database, records);
-    for (const {operation} of records) {
-      versions.push(pick(operation, ['id', 'farmId', 'fieldId', 'updatedAt']));
-    }
+    versions.push(
+      ...records.map(({operation}) => toArchivedVersion(operation)),
+    );
     onProgress(ratio * STAGING_PROGRESS_SHARE);
   });
   return versions;
