@@ -91,11 +91,8 @@ function parseFix({lineNumber, cells}: Row, header: string[]): Fix {
 
 /** Returns the fixes in file order. Columns are found by name; others are ignored. */
 export function parseTrace(csvText: string): Fix[] {
-  const [header = {lineNumber: 1, cells: []}, ...dataRows] = parseRows(csvText);
+  const [header = {lineNumber: 1, cells: []}, ...rows] = parseRows(csvText);
   validateHeader(header);
-  // The log that Diagnostics shares also lists the watchdog restarts.
-  const typeIndex = header.cells.indexOf('type');
-  const rows = dataRows.filter(row => row.cells[typeIndex] !== 'restart');
   const [firstRow] = rows;
   if (!firstRow) {
     throw createLineError(
