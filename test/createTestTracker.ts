@@ -1,9 +1,6 @@
 import {createDatabase} from '../database/connection';
 import {findOperationRecord} from '../database/operationRecords';
-import {
-  createFakeServices,
-  type FakeServices,
-} from '../dev/fakes/createFakeServices';
+import {createFakeServices} from '../dev/fakes/createFakeServices';
 import {createMemoryDatabase} from '../dev/fakes/createMemoryDatabase';
 import {FakeClock} from '../dev/fakes/FakeClock';
 import type {FakeSqlDatabase} from '../dev/fakes/FakeSqlDatabase';
@@ -11,69 +8,9 @@ import type {OperationSetup} from '../models/operation';
 import type {PermissionState} from '../models/permissions';
 import {createTracker} from '../tracking/createTracker';
 import type {LiveOperation, LivePosition} from '../tracking/trackerTypes';
-import {buildLocalization, buildSetup, MINUTE_MS, SECOND_MS} from './builders';
-import {
-  buildFixes,
-  listDriveDistances,
-  listStandstillDistances,
-} from './fixBuilders';
+import {buildLocalization, buildSetup} from './builders';
+import {createTestVehicle} from './createTestVehicle';
 import {seedDatabase, type SeedData} from './seedDatabase';
-
-/** Distance from the zone centre at which a trip turns around. */
-const FIELD_DISTANCE_M = 400;
-const DRIVE_SPEED_MS = 10;
-
-/** A vehicle on a straight road through the zone centre, with fixes at 1 Hz. */
-function createVehicle(
-  {clock, locationSource}: FakeServices,
-  startDistanceM: number,
-) {
-  let distanceM = startDistanceM;
-
-  function replayDistances(distancesM: number[], speedMs: number) {
-    const fixes = buildFixes(distancesM, {startAt: clock.now() + SECOND_MS});
-    return locationSource.replayFixes(fixes.map(fix => ({...fix, speedMs})));
-  }
-
-  async function driveTo(targetM: number) {
-    const distancesM = listDriveDistances(distanceM, targetM, DRIVE_SPEED_MS);
-    distanceM = targetM;
-    await replayDistances(distancesM, DRIVE_SPEED_MS);
-  }
-
-  function standStill(durationMs: number) {
-    return replayDistances(listStandstillDistances(distanceM, durationMs), 0);
-  }
-
-  /** Drives to the zone centre and stands there for a minute. */
-  async function visitZone() {
-    await driveTo(0);
-    await standStill(MINUTE_MS);
-  }
-
-  /** Drives to the field and stands there for two minutes. */
-  async function visitField() {
-    await driveTo(FIELD_DISTANCE_M);
-    await standStill(2 * MINUTE_MS);
-  }
-
-  /** Each cycle visits the zone, then the field. */
-  async function driveCycles(cycleCount: number) {
-    for (let index = 0; index < cycleCount; index += 1) {
-      await visitZone();
-      await visitField();
-    }
-  }
-
-  return {
-    driveCycles,
-    driveTo,
-    standStill,
-    visitField,
-    visitZone,
-    getDistanceM: () => distanceM,
-  };
-}
 
 export type TestTracker = ReturnType<typeof createProcess>;
 
@@ -101,7 +38,7 @@ function createProcess(
     listener,
     localization,
     tracker: createTracker({services, database, getLocalization}, listener),
-    vehicle: createVehicle(services, distanceM),
+    vehicle: createTestVehicle(services, distanceM),
     /** The state that the screens last received. */
     getLive: () => listener.onOperationChange.mock.lastCall?.[0] ?? null,
     readRecord: async (operationId: string) => {
