@@ -9,6 +9,6 @@ module.exports = {
     '\\.mjs$': 'babel-jest',
   },
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native[^/]*|@react-navigation|lucide-react-native|@reduxjs|react-redux|react-error-boundary|immer)/)',
+    'node_modules/(?!(@?react-native[^/]*|@notifee|@react-navigation|lucide-react-native|@reduxjs|react-redux|react-error-boundary|immer)/)',
   ],
 };
