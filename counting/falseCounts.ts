@@ -1,13 +1,17 @@
-import {compact} from 'es-toolkit/array';
+import {compact, maxBy} from 'es-toolkit/array';
 import type {Finding} from '../models/correction';
+import type {OperationRecord} from '../models/operationRecord';
 import type {TrackingGap} from '../models/visit';
 import type {ZoneEvent} from '../models/zoneEvent';
 import {
   isLongEnoughForTrip,
+  isStandstillGap,
   isUnusuallyShort,
   type ReviewContext,
 } from './reviewContext';
+import {getStay, type Stay} from './stays';
 import {
+  containsGap,
   isCompleteVisit,
   listRemainingCounts,
   type VisitEvidence,
@@ -32,7 +36,7 @@ export function findFalseCounts(
   );
 }
 
-/** A visit is one load: its first entry, or its last exit. */
+/** A visit is one load: the count of its longest stay inside the zone. */
 function selectLoadEvent(
   visit: VisitEvidence,
   {record}: ReviewContext,
@@ -40,57 +44,73 @@ function selectLoadEvent(
   const isLoadAccountedFor = visit.corrections.some(
     ({type, cause}) => type === 'add' || cause === 'field_change',
   );
-  if (isLoadAccountedFor) {
-    return undefined;
-  }
-  const counts = listRemainingCounts(visit);
-  if (record.operation.mode === 'harvesting') {
-    return visit.arrival === 'handover' ? undefined : counts[0];
-  }
-  const isBackInside =
-    visit.endedAt === null && record.events.at(-1)?.type === 'enter';
-  return isBackInside ? undefined : counts.at(-1);
+  const hasNoLoad =
+    record.operation.mode === 'harvesting'
+      ? startsInside(visit, record)
+      : endsInside(visit, record);
+  return isLoadAccountedFor || hasNoLoad
+    ? undefined
+    : maxBy(
+        listRemainingCounts(visit),
+        count => getStay(count, visit, record).durationMs,
+      );
+}
+
+function startsInside(visit: VisitEvidence, record: OperationRecord): boolean {
+  const firstEvent = record.events.find(({at}) => at >= visit.startedAt);
+  return (
+    visit.arrival === 'handover' ||
+    (visit.arrival === 'setup' && firstEvent?.type === 'exit')
+  );
+}
+
+function endsInside(visit: VisitEvidence, record: OperationRecord): boolean {
+  return visit.endedAt === null && record.events.at(-1)?.type === 'enter';
 }
 
 function checkRepetition(
   visit: VisitEvidence,
   event: ZoneEvent,
   context: ReviewContext,
-): Verdict {
-  const {baseline} = context;
+): Verdict | null {
+  if (visit.gaps.some(gap => canHideTrip(gap, visit, context))) {
+    return null;
+  }
+  const {record, baseline} = context;
+  const stay = getStay(event, visit, record);
   return {
     cause: 'repeated_crossing',
     evidence: {
-      durationMs: getExcursionMs(event, context.record.events),
+      durationMs: stay.excursionMs,
       typicalDurationMs: baseline?.tripMs ?? null,
     },
     isCertain:
       baseline !== null &&
-      !visit.gaps.some(gap => canHideTrip(gap, visit, context)),
+      !canBeSeparateLoad(stay, baseline.standstillMs, context),
   };
 }
 
-/** Returns the time outside the zone after an exit, or before an entry. */
-function getExcursionMs(event: ZoneEvent, events: ZoneEvent[]): number {
-  const index = events.indexOf(event);
-  const counterpart = events[event.type === 'exit' ? index + 1 : index - 1];
-  return counterpart ? Math.abs(counterpart.at - event.at) : 0;
+/** There was time to load, and time to work on a field next to the zone. */
+function canBeSeparateLoad(
+  {durationMs, excursionMs}: Stay,
+  typicalStandstillMs: number,
+  {thresholds}: ReviewContext,
+): boolean {
+  return (
+    durationMs >= Math.min(thresholds.minLongStopMs, typicalStandstillMs) &&
+    excursionMs >= thresholds.minFieldWorkMs
+  );
 }
 
 function canHideTrip(
-  {startedAt, endedAt, displacementM}: TrackingGap,
+  gap: TrackingGap,
   visit: VisitEvidence,
   context: ReviewContext,
 ): boolean {
-  const isWithinVisit =
-    startedAt >= visit.startedAt && endedAt < (visit.endedAt ?? Infinity);
-  const isStandstill =
-    displacementM !== null &&
-    displacementM <= context.thresholds.standstillRadiusM;
   return (
-    isWithinVisit &&
-    !isStandstill &&
-    isLongEnoughForTrip(endedAt - startedAt, context)
+    containsGap(visit, gap) &&
+    !isStandstillGap(gap, context) &&
+    isLongEnoughForTrip(gap.endedAt - gap.startedAt, context)
   );
 }
 

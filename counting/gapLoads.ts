@@ -7,7 +7,12 @@ import type {OperationRecord} from '../models/operationRecord';
 import type {TrackingGap} from '../models/visit';
 import {listAdjacentPairs} from './adjacentPairs';
 import {getUnpausedMs} from './pauseTime';
-import type {ReviewContext} from './reviewContext';
+import {
+  isLongEnoughForTrip,
+  isStandstillGap,
+  type ReviewContext,
+} from './reviewContext';
+import {containsGap} from './visitEvidence';
 
 /** Stands in for the typical cycle until one without a gap is complete. */
 const ASSUMED_CYCLE_MS = 20 * millisecondsInMinute;
@@ -78,9 +83,9 @@ function listIntervals(
 function findLongestGap(
   fromAt: number,
   toAt: number,
-  {record: {gaps, pauses}, baseline}: ReviewContext,
+  context: ReviewContext,
 ): MeasuredGap | undefined {
-  const minDurationMs = baseline?.standstillMs ?? ASSUMED_CYCLE_MS / 2;
+  const {gaps, pauses} = context.record;
   const candidates = gaps
     .filter(gap => gap.startedAt >= fromAt && gap.startedAt < toAt)
     .map(gap => ({...gap, endedAt: Math.min(gap.endedAt, toAt)}))
@@ -88,8 +93,22 @@ function findLongestGap(
       ...gap,
       durationMs: getUnpausedMs(pauses, gap.startedAt, gap.endedAt),
     }))
-    .filter(gap => gap.durationMs >= minDurationMs);
+    .filter(gap => canHideLoad(gap, context));
   return maxBy(candidates, gap => gap.durationMs);
+}
+
+function canHideLoad(gap: MeasuredGap, context: ReviewContext): boolean {
+  const {visits, baseline} = context;
+  if (!baseline) {
+    return gap.durationMs >= ASSUMED_CYCLE_MS / 2;
+  }
+  if (isStandstillGap(gap, context)) {
+    // Coming back to the same position takes a whole trip.
+    return gap.durationMs >= baseline.tripMs;
+  }
+  return visits.some(visit => containsGap(visit, gap))
+    ? isLongEnoughForTrip(gap.durationMs, context)
+    : gap.durationMs >= baseline.standstillMs;
 }
 
 function askAboutGap(

@@ -1,6 +1,6 @@
 import {medianBy} from 'es-toolkit/math';
 import type {OperationRecord, Pause} from '../models/operationRecord';
-import type {Visit} from '../models/visit';
+import type {TrackingGap, Visit} from '../models/visit';
 import {listAdjacentPairs} from './adjacentPairs';
 import {getUnpausedMs} from './pauseTime';
 import type {ReviewThresholds} from './reviewThresholds';
@@ -100,4 +100,14 @@ export function isLongEnoughForTrip(
   {baseline, thresholds}: ReviewContext,
 ): boolean {
   return durationMs >= thresholds.minTripRatio * (baseline?.tripMs ?? 0);
+}
+
+/** Some receivers deliver no fix while the vehicle stands. */
+export function isStandstillGap(
+  {displacementM}: TrackingGap,
+  {thresholds}: ReviewContext,
+): boolean {
+  return (
+    displacementM !== null && displacementM <= thresholds.standstillRadiusM
+  );
 }

@@ -9,6 +9,8 @@ export const REVIEW_THRESHOLDS = {
   minTripMs: 30_000,
   /** A shorter path outside the circle is a manoeuvre, not a trip. */
   minTripPathM: 200,
+  /** Spreading or picking up one load takes at least this long. */
+  minFieldWorkMs: 120_000,
   /** Three fixes are missing at the saver interval. */
   minGapMs: 30_000,
   /** The position of a standing receiver drifts within this radius. */

@@ -2,7 +2,7 @@ import {millisecondsInMinute} from 'date-fns/constants';
 import type {SamplingProfile} from '../models/fix';
 
 const PRECISE_MARGIN_M = 300;
-export const PRECISE_HOLD_MS = 5 * millisecondsInMinute;
+const PRECISE_HOLD_MS = 5 * millisecondsInMinute;
 
 export function selectProfile(
   distanceM: number,

@@ -50,3 +50,11 @@ export function listRemainingCounts(visit: VisitEvidence): ZoneEvent[] {
     ({id}) => !visit.corrections.some(({zoneEventId}) => zoneEventId === id),
   );
 }
+
+/** The vehicle was at the zone both before and after `gap`. */
+export function containsGap(visit: Visit, gap: TrackingGap): boolean {
+  return (
+    gap.startedAt >= visit.startedAt &&
+    gap.endedAt < (visit.endedAt ?? Infinity)
+  );
+}

@@ -22,7 +22,7 @@ export const DEFAULT_SITE = {
   noiseM: 2,
 };
 
-export type SiteOptions = typeof DEFAULT_SITE;
+type SiteOptions = typeof DEFAULT_SITE;
 
 export interface RouteOptions extends Partial<SiteOptions> {
   seed: number;
