@@ -98,7 +98,7 @@ test('marks a revoked correction as reversed', async () => {
   const removal = {...buildRemoval(record, 1), revokedAt: START_AT};
 
   expect(await getText(addCorrections(record, [removal]))).toContain(
-    'Reversed The driver took off',
+    'Reversed: 1 counted The driver took off',
   );
 });
 

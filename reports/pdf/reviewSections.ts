@@ -12,7 +12,7 @@ import type {Section} from './layout/paginate';
 const COLUMNS: Column[] = [{widthPt: 120}, {}];
 
 interface CorrectionNote {
-  effect: 'add' | 'remove' | 'reversed' | 'open';
+  effect: 'add' | 'remove' | 'addReversed' | 'removeReversed' | 'open';
   sentence: string;
 }
 
@@ -30,7 +30,9 @@ function listCorrectionNotes(
   );
   return [
     ...corrections.map((correction): CorrectionNote => ({
-      effect: isActiveCorrection(correction) ? correction.type : 'reversed',
+      effect: isActiveCorrection(correction)
+        ? correction.type
+        : `${correction.type}Reversed`,
       sentence: describeCorrection(correction, utcOffsetMin, localization),
     })),
     ...openFindings.map((finding): CorrectionNote => ({

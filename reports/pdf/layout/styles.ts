@@ -7,9 +7,9 @@ import {trustMarkup, type Html} from './html';
 
 /** The same on every paper size; the side margins take the difference. */
 export const CONTENT_WIDTH_PT = 507;
-export const TOP_MARGIN_PT = 40;
+export const TOP_MARGIN_PT = 36;
 /** Contains the footer. */
-export const BOTTOM_MARGIN_PT = 56;
+export const BOTTOM_MARGIN_PT = 54;
 export const COLUMN_GAP_PT = 9;
 /** Without the quiet zone, which the row padding and the column gap provide. */
 export const QR_CODE_SIZE_PT = 60;
@@ -80,6 +80,8 @@ const ROW_RULES = Object.entries(ROW_STYLES).map(
 /**
  * `body` has the paper's width because iOS prints one CSS pixel as 0.8 pt, not
  * 0.75 pt, unless it has to shrink the document to fit the sheet.
+ * `font-size-adjust` scales any substitute font to the digit width of Arial, so
+ * that it stays close to the bounds in textMetrics.ts.
  */
 export function createStylesheet({widthPt, heightPt}: PaperSize): Html {
   return trustMarkup(`
@@ -88,6 +90,7 @@ export function createStylesheet({widthPt, heightPt}: PaperSize): Html {
     body {
       width: ${widthPt}pt; margin: 0;
       font-family: 'Helvetica Neue', Roboto, Arial, sans-serif;
+      font-size-adjust: ch-width 0.556;
       overflow-wrap: break-word;
       -webkit-text-size-adjust: none;
       -webkit-print-color-adjust: exact; print-color-adjust: exact;

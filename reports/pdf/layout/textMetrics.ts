@@ -7,9 +7,9 @@ import {sum} from 'es-toolkit/math';
  */
 const CHARACTER_WIDTHS_EM: [RegExp, number][] = [
   [/[ \u00a0\u202fijlI.,'|]/, 0.3],
-  [/[frt:;!()/·³-]/, 0.41],
-  [/[acekszvxy0-9äéè?"$£€]/, 0.58],
-  [/[bdghnopquößüFJL+<=>]/, 0.63],
+  [/[frt:;!()/·³-]/, 0.42],
+  [/[acekszvxy0-9äéè"$€]/, 0.58],
+  [/[bdghnopquößüFJL+<=>?£]/, 0.64],
   [/[A-LN-VX-ZÄÖÜ&–]/, 0.79],
   [/[\u0020-\u052f]/, 1.05],
 ];
