@@ -43,3 +43,28 @@ export function compareByTime(
     (second.at ?? Number.MAX_SAFE_INTEGER)
   );
 }
+
+export interface EventOutcome {
+  /** Null if the event is not a load. */
+  loadNumber: number | null;
+  /** The correction that removed the event's count, if any. */
+  removal: Correction | null;
+}
+
+export function createEventOutcomeLookup(
+  loads: Load[],
+  corrections: Correction[],
+): (eventId: string) => EventOutcome {
+  const loadNumbers = new Map(
+    loads.map(load => [load.event?.id, load.loadNumber]),
+  );
+  const removals = new Map(
+    corrections
+      .filter(isActiveCorrection)
+      .map(correction => [correction.zoneEventId, correction]),
+  );
+  return eventId => ({
+    loadNumber: loadNumbers.get(eventId) ?? null,
+    removal: removals.get(eventId) ?? null,
+  });
+}

@@ -80,6 +80,8 @@ export type OperationDetails = Pick<
   | 'target'
 >;
 
+export type FieldSelection = Pick<Operation, 'farmId' | 'fieldId'>;
+
 export interface OperationSetup extends OperationDetails {
   zone: Zone;
 }

@@ -1,15 +1,15 @@
-import {isActiveCorrection, type Correction} from './correction';
-import {compareByTime, listLoads} from './loads';
+import {type Correction} from './correction';
+import {
+  compareByTime,
+  createEventOutcomeLookup,
+  listLoads,
+  type EventOutcome,
+} from './loads';
 import type {OperationRecord, Pause, ZoneChange} from './operationRecord';
 import type {ZoneEvent} from './zoneEvent';
 
 export type TimelineEntry = {id: string; at: number | null} & (
-  | {
-      type: 'event';
-      event: ZoneEvent;
-      loadNumber: number | null;
-      removal: Correction | null;
-    }
+  | ({type: 'event'; event: ZoneEvent} & EventOutcome)
   | {type: 'addedLoad'; correction: Correction; loadNumber: number}
   | {type: 'pause'; pause: Pause}
   | {type: 'zoneChange'; zoneChange: ZoneChange}
@@ -23,20 +23,14 @@ export function listTimeline({
   zoneChanges,
 }: OperationRecord): TimelineEntry[] {
   const loads = listLoads(events, corrections);
-  const loadNumbers = new Map(loads.map(load => [load.event, load.loadNumber]));
-  const removals = new Map(
-    corrections
-      .filter(isActiveCorrection)
-      .map(correction => [correction.zoneEventId, correction]),
-  );
+  const getOutcome = createEventOutcomeLookup(loads, corrections);
 
   const entries: TimelineEntry[] = events.map(event => ({
     type: 'event',
     id: event.id,
     at: event.at,
     event,
-    loadNumber: loadNumbers.get(event) ?? null,
-    removal: removals.get(event.id) ?? null,
+    ...getOutcome(event.id),
   }));
   for (const {correction, loadNumber, at} of loads) {
     if (correction && correction.cause !== 'manual_entry') {

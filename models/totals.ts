@@ -65,3 +65,12 @@ export function groupByField(operations: Operation[]): OperationGroup[] {
       fieldId ?? JSON.stringify([snapshot.farmName, snapshot.fieldName]),
   );
 }
+
+/** Returns null if the field was both spread and harvested: no rate covers both. */
+export function getRateAreaHa({
+  operations,
+  snapshot,
+}: OperationGroup): number | null {
+  const modes = new Set(operations.map(operation => operation.mode));
+  return modes.size > 1 ? null : snapshot.areaHa;
+}

@@ -12,6 +12,7 @@ import {FarmRow} from '../components/operationForm/FarmRow';
 import {FieldRow} from '../components/operationForm/FieldRow';
 import {useTracker} from '../context/RuntimeContext';
 import {findById, type MasterData} from '../models/masterData';
+import type {FieldSelection} from '../models/operation';
 import type {ScreenProps} from '../navigation/routes';
 import {useGetMasterDataQuery} from '../redux/api/recordsApi';
 import {useAppSelector, useLocalization} from '../redux/hooks/hooks';
@@ -66,9 +67,10 @@ function NextFieldForm({
 }: NextFieldFormProps) {
   const {t} = useLocalization();
   const {operation} = liveOperation.record;
-  const [{farmId, fieldId}, setSelection] = useState<
-    Omit<FieldChange, 'loadOnBoard'>
-  >({farmId: operation.farmId, fieldId: null});
+  const [{farmId, fieldId}, setSelection] = useState<FieldSelection>({
+    farmId: operation.farmId,
+    fieldId: null,
+  });
   const [destination, setDestination] = useState<
     (typeof LOAD_DESTINATIONS)[number] | null
   >(null);
@@ -96,13 +98,12 @@ function NextFieldForm({
             placeholder={t('common.choose')}
             onChange={id => setSelection({farmId: id, fieldId: null})}
           />
-          {farmId !== null && (
+          {(farmId !== null || masterData.fields.length > 0) && (
             <FieldRow
               masterData={masterData}
-              farmId={farmId}
-              fieldId={fieldId}
+              selection={{farmId, fieldId}}
               placeholder={t('common.choose')}
-              onChange={id => setSelection({farmId, fieldId: id})}
+              onChange={setSelection}
             />
           )}
         </CardList>

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {CalendarArtwork, FarmArtwork} from '../assets/svgs';
+import {BackupArtwork, CalendarArtwork} from '../assets/svgs';
 import {RestorePreviewCards} from '../components/backup/RestorePreviewCards';
 import {useRestore} from '../components/backup/useRestore';
 import {Button} from '../components/common/Button';
@@ -26,7 +26,7 @@ export function RestoreScreen({navigation}: ScreenProps<'Restore'>) {
       <ScreenContent>
         {step.name === 'pick' && (
           <EmptyState
-            artwork={CalendarArtwork}
+            artwork={BackupArtwork}
             title={t('backup.restore.pickTitle')}
             message={t('backup.restore.pickMessage')}
           />
@@ -49,7 +49,7 @@ export function RestoreScreen({navigation}: ScreenProps<'Restore'>) {
         )}
         {step.name === 'done' && (
           <EmptyState
-            artwork={FarmArtwork}
+            artwork={CalendarArtwork}
             title={t('backup.restore.doneTitle')}
             message={t('backup.restore.doneMessage', {
               count: step.operationCount,

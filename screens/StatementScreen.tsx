@@ -1,11 +1,11 @@
 import {partition} from 'es-toolkit/array';
 import {useState} from 'react';
 import {FlatList} from 'react-native';
+import {CalendarArtwork} from '../assets/svgs';
 import {AppText} from '../components/common/AppText';
 import {CardList, CardSegment} from '../components/common/Card';
-import {Info} from '../components/common/icons';
+import {EmptyState} from '../components/common/EmptyState';
 import {layout} from '../components/common/layout';
-import {Notice} from '../components/common/Notice';
 import {QueryResult} from '../components/common/QueryResult';
 import {Screen, ScreenFooter} from '../components/common/Screen';
 import {SwitchRow} from '../components/common/SwitchRow';
@@ -88,9 +88,8 @@ export function StatementScreen({navigation, route}: ScreenProps<'Statement'>) {
                     operations={operations}
                   />
                 ) : (
-                  <Notice
-                    tone="info"
-                    icon={Info}
+                  <EmptyState
+                    artwork={CalendarArtwork}
                     title={t('statement.empty.title')}
                     message={t('statement.empty.message')}
                   />

@@ -1,3 +1,4 @@
+export {default as BackupArtwork} from './backup.svg';
 export {default as CalendarArtwork} from './calendar.svg';
 export {default as FarmArtwork} from './farm.svg';
 export {default as ForageHarvesterArtwork} from './forage-harvester.svg';

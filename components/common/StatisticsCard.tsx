@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexShrink: 1,
     minWidth: 76,
-    justifyContent: 'center',
+    justifyContent: 'flex-end',
     paddingHorizontal: 6,
   },
   dividedCell: {borderLeftWidth: 1},

@@ -1,22 +1,21 @@
+import {useNavigation} from '@react-navigation/native';
 import {useIsBackupOverdueQuery} from '../../redux/api/recordsApi';
 import {useLocalization, useSettings} from '../../redux/hooks/hooks';
-import {BackupButton} from '../backup/BackupButton';
 import {ShieldAlert} from '../common/icons';
-import {Notice} from '../common/Notice';
+import {NoticeLink} from '../common/NoticeLink';
 
 export function BackupReminder() {
   const {t} = useLocalization();
-  const {lastBackupAt} = useSettings();
-  const {data: isOverdue} = useIsBackupOverdueQuery(lastBackupAt);
+  const navigation = useNavigation();
+  const {data: isOverdue} = useIsBackupOverdueQuery(useSettings().lastBackupAt);
   return (
     isOverdue && (
-      <Notice
+      <NoticeLink
         tone="info"
         icon={ShieldAlert}
-        title={t('backup.reminder.title')}
-        message={t('backup.reminder.message')}>
-        <BackupButton variant="secondary" />
-      </Notice>
+        label={t('backup.reminder')}
+        onPress={() => navigation.navigate('Settings')}
+      />
     )
   );
 }

@@ -1,31 +1,28 @@
 import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
 import {findById} from '../../models/masterData';
-import {isManualOperation} from '../../models/operation';
 import type {OperationRecord} from '../../models/operationRecord';
 import {sumOperations} from '../../models/totals';
 import {useGetMasterDataQuery} from '../../redux/api/recordsApi';
 import {useLocalization} from '../../redux/hooks/hooks';
-import {summarizeCorrections} from '../../utils/correctionTexts';
 import {joinDetails} from '../../utils/textFormatters';
 import {Button} from '../common/Button';
-import {Pencil} from '../common/icons';
 import {layout} from '../common/layout';
-import {Notice} from '../common/Notice';
 import {useConfirm} from '../dialogs/useConfirm';
 import {UncheckedOperationCard} from '../operate/UncheckedOperationCard';
 import {TotalsCard} from '../records/TotalsCard';
 import {CycleChart} from '../review/CycleChart';
 import {WarningList} from '../review/WarningList';
 import {VehicleCard} from '../vehicles/VehicleCard';
+import {CorrectionNotice} from './CorrectionNotice';
 import {OperationFacts} from './OperationFacts';
 
 export function OperationSummary({record}: {record: OperationRecord}) {
   const {t, formatDistance} = useLocalization();
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const {operation, corrections} = record;
-  const {autoCount, finalCount, zone} = operation;
+  const {operation} = record;
+  const {zone} = operation;
   const vehicle = findById(
     useGetMasterDataQuery().data?.vehicles ?? [],
     operation.vehicleId,
@@ -55,22 +52,7 @@ export function OperationSummary({record}: {record: OperationRecord}) {
       {operation.savedAt === null && operation.billedAt === null && (
         <UncheckedOperationCard operation={operation} />
       )}
-      {isManualOperation(operation) && (
-        <Notice
-          tone="info"
-          icon={Pencil}
-          title={t('common.enteredByHand')}
-          message={t('detail.noGpsRecord')}
-        />
-      )}
-      {!isManualOperation(operation) && finalCount !== autoCount && (
-        <Notice
-          tone="warning"
-          icon={Pencil}
-          title={t('detail.corrected', {autoCount, finalCount})}
-          message={summarizeCorrections(corrections, t)}
-        />
-      )}
+      <CorrectionNotice record={record} />
       <WarningList operation={operation} />
       <OperationFacts operation={operation} />
       <View style={layout.buttonRow}>

@@ -45,6 +45,7 @@ export function RepeatJobCard({operation}: {operation: TrackedOperation}) {
         vehicleName,
         capacity && formatQuantity(capacity),
         material,
+        describeDistance(),
       ),
       options: [
         {value: 'start', icon: Play, label: t('operate.repeat.start')},

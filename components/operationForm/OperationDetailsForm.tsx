@@ -82,12 +82,11 @@ export function OperationDetailsForm({
           farmId={details.farmId}
           onChange={farmId => onChange({farmId, fieldId: null})}
         />
-        {details.farmId !== null && (
+        {(details.farmId !== null || masterData.fields.length > 0) && (
           <FieldRow
             masterData={masterData}
-            farmId={details.farmId}
-            fieldId={details.fieldId}
-            onChange={fieldId => onChange({fieldId})}
+            selection={details}
+            onChange={onChange}
           />
         )}
       </CardList>

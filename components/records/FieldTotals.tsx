@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import type {Operation} from '../../models/operation';
-import {groupByField} from '../../models/totals';
+import {getRateAreaHa, groupByField} from '../../models/totals';
 import {useLocalization} from '../../redux/hooks/hooks';
 import {formatHours} from '../../utils/durationFormatters';
 import {formatFieldName, joinDetails} from '../../utils/textFormatters';
@@ -30,8 +30,10 @@ export function FieldTotals({
     <>
       <SectionTitle>{t('days.totalsByField')}</SectionTitle>
       <Card style={styles.card}>
-        {groups.map(({key, snapshot, totals}) => {
-          const {areaHa, farmName, fieldName} = snapshot;
+        {groups.map(group => {
+          const {key, snapshot, totals} = group;
+          const {farmName, fieldName} = snapshot;
+          const areaHa = getRateAreaHa(group);
           const rates =
             areaHa === null
               ? []

@@ -32,6 +32,7 @@ export function FindingList({
 
   return findings.map(finding => {
     const {findingKey, type, status} = finding;
+    const isOpen = status === 'open';
     const resolveFinding = (isApplied: boolean) =>
       runTask(() => onResolve(findingKey, isApplied));
     return (
@@ -46,7 +47,9 @@ export function FindingList({
             <Button
               variant="secondary"
               size="small"
-              label={t(`review.finding.${type}.reverse`)}
+              label={t(
+                `review.finding.${type}.${isOpen ? 'answerReverse' : 'reverse'}`,
+              )}
               onPress={() => resolveFinding(false)}
               style={layout.fill}
             />
@@ -55,7 +58,9 @@ export function FindingList({
             <Button
               variant="secondary"
               size="small"
-              label={t(`review.finding.${type}.apply`)}
+              label={t(
+                `review.finding.${type}.${isOpen ? 'answerApply' : 'apply'}`,
+              )}
               onPress={() => resolveFinding(true)}
               style={layout.fill}
             />

@@ -24,6 +24,12 @@ export class ScreenshotPage {
     await this.page.getByRole(role, {name}).last().click();
   }
 
+  async goBack() {
+    await this.page
+      .getByRole('button', {name: this.t('common.back'), exact: true})
+      .click();
+  }
+
   async fill(key: ParseKeys, text: string) {
     await this.page
       .getByRole('textbox', {name: this.t(key)})

@@ -26,12 +26,14 @@ const ENGLISH = {
   language: 'en',
   locale: 'en-GB',
   viewport: {width: 390, height: 844},
+  insets: {top: 47, bottom: 34},
   fontScale: 1,
 } as const;
 const GERMAN = {
   language: 'de',
   locale: 'de-DE',
   viewport: {width: 360, height: 640},
+  insets: {top: 24, bottom: 0},
   fontScale: 1,
 } as const;
 
@@ -57,7 +59,7 @@ async function runScenario(
   variant: (typeof VARIANTS)[number],
   scenario: (typeof SCENARIOS)[number],
 ) {
-  const {name, language, fontScale, ...pageOptions} = variant;
+  const {name, language, fontScale, insets, ...pageOptions} = variant;
   const page = await browser.newPage({
     ...pageOptions,
     deviceScaleFactor: 2,
@@ -74,6 +76,8 @@ async function runScenario(
     `${OUTPUT_DIRECTORY}/${name}/${scenario.name}/`,
   );
 
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', {insets});
   if (fontScale > 1) {
     await emulateFontScale(page, fontScale);
   }

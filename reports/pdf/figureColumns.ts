@@ -1,5 +1,8 @@
-import {uniqBy} from 'es-toolkit/array';
-import type {OperationGroup, Totals} from '../../models/totals';
+import {
+  getRateAreaHa,
+  type OperationGroup,
+  type Totals,
+} from '../../models/totals';
 import {formatHours} from '../../utils/durationFormatters';
 import type {Localization} from '../../utils/localization';
 import {EMPTY_VALUE} from '../../utils/textFormatters';
@@ -8,17 +11,6 @@ import {createText} from './layout/blocks';
 import type {TableColumn} from './layout/table';
 
 export type GroupColumn = TableColumn<OperationGroup>;
-
-/** A rate over both what was spread and what was harvested means nothing. */
-function formatGroupRate(
-  {operations, totals, snapshot}: OperationGroup,
-  localization: Localization,
-): string {
-  const modeCount = uniqBy(operations, operation => operation.mode).length;
-  return modeCount > 1
-    ? ''
-    : formatRateList(totals.quantities, snapshot.areaHa, localization);
-}
 
 /** Returns the numeric columns that the tables share, with their total cells. */
 export function createFigureColumns(
@@ -47,7 +39,14 @@ export function createFigureColumns(
     widthPt: 84,
     align: 'right',
     createCell: group =>
-      createText('body', formatGroupRate(group, localization) || EMPTY_VALUE),
+      createText(
+        'body',
+        formatRateList(
+          group.totals.quantities,
+          getRateAreaHa(group),
+          localization,
+        ) || EMPTY_VALUE,
+      ),
   };
   return {
     loads: createColumn(t('common.loads'), 33, totals =>

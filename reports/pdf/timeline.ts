@@ -1,5 +1,10 @@
-import {isActiveCorrection, type Correction} from '../../models/correction';
-import {listLoads, type Load} from '../../models/loads';
+import {type Correction} from '../../models/correction';
+import {
+  compareByTime,
+  createEventOutcomeLookup,
+  listLoads,
+  type Load,
+} from '../../models/loads';
 import type {
   OperationRecord,
   Pause,
@@ -49,22 +54,14 @@ function listCrossingsItems(
   record: OperationRecord,
   loads: Load[],
 ): TimelineItem[] {
-  const loadNumbers = new Map(
-    loads.map(load => [load.event?.id, load.loadNumber]),
-  );
-  const removals = new Map(
-    record.corrections
-      .filter(isActiveCorrection)
-      .map(correction => [correction.zoneEventId, correction]),
-  );
+  const getOutcome = createEventOutcomeLookup(loads, record.corrections);
   return pairEvents(record.events).map(events => {
     const {id, at} = events.find(event => event.counted) ?? events[0];
     return {
       type: 'crossings',
       at,
       events,
-      loadNumber: loadNumbers.get(id) ?? null,
-      removal: removals.get(id) ?? null,
+      ...getOutcome(id),
     };
   });
 }
@@ -91,10 +88,6 @@ function listAddedLoadsItems(loads: Load[]): TimelineItem[] {
   return items;
 }
 
-function getSortKey({at}: TimelineItem): number {
-  return at ?? Number.MAX_SAFE_INTEGER;
-}
-
 /** Returns every event, load, pause and zone change once, in time order. */
 export function listTimelineItems(record: OperationRecord): TimelineItem[] {
   const loads = listLoads(record.events, record.corrections);
@@ -111,5 +104,5 @@ export function listTimelineItems(record: OperationRecord): TimelineItem[] {
       at: zoneChange.at,
       zoneChange,
     })),
-  ].sort((first, second) => getSortKey(first) - getSortKey(second));
+  ].sort(compareByTime);
 }

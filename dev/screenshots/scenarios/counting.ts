@@ -42,11 +42,11 @@ async function captureLive(app: ScreenshotPage) {
   await app.tapText(`${app.t('common.field')} ${app.t('common.choose')}`);
   await app.tapText('Mill Meadow', 'radio');
   await app.capture('next-field');
-  await app.tap('common.back');
+  await app.goBack();
   await app.tap('live.more');
   await app.tap('live.editZone');
   await app.capture('zone-edit');
-  await app.tap('common.back');
+  await app.goBack();
   await app.runControl(({simulation}) => simulation.injectJump());
   await app.tap('diagnostics.title', 'tab');
   await app.capture('diagnostics');
@@ -93,7 +93,7 @@ async function captureInterruptions(app: ScreenshotPage) {
   });
   await app.tap('live.end');
   await app.captureScrolled('review-warnings');
-  await app.tap('common.back');
+  await app.goBack();
   await app.captureScrolled('operate-unchecked');
   await app.tap('review.title');
   await app.tap('common.save');

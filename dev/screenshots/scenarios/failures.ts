@@ -26,8 +26,8 @@ async function captureReadFailure(app: ScreenshotPage) {
   await app.runControl(({runtime}) =>
     runtime.database.execute('ALTER TABLE hidden RENAME TO pauses'),
   );
-  await app.tap('common.back');
-  await app.tap('common.back');
+  await app.goBack();
+  await app.goBack();
 }
 
 async function captureDatabaseFailure(app: ScreenshotPage) {

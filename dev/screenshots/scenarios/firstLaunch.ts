@@ -34,7 +34,7 @@ async function captureNewVehicle(app: ScreenshotPage) {
   await app.capture('capacity-invalid');
   await app.fill('common.quantity', '18,5');
   await app.tap('common.done');
-  await app.tap('common.back');
+  await app.goBack();
   await app.capture('discard-question');
   await app.tap('common.discard.cancel');
   await app.tap('common.save');

@@ -56,11 +56,11 @@ export async function captureLongContent(app: ScreenshotPage) {
   await app.capture('review');
   await app.tap('common.save');
   await app.captureScrolled('detail', 300);
-  await app.tap('common.back');
+  await app.goBack();
   await app.tap('days.title', 'tab');
   await app.tap('days.today');
   await app.captureScrolled('daily-overview');
-  await app.tap('common.back');
+  await app.goBack();
   await app.tap('vehicles.title', 'tab');
   await app.capture('vehicles');
   await app.tap('farms.title', 'tab');

@@ -5,7 +5,7 @@ async function captureDays(app: ScreenshotPage) {
   await app.captureScrolled('days');
   await app.tap('days.enterByHand');
   await app.captureScrolled('manual-operation');
-  await app.tap('common.back');
+  await app.goBack();
   await app.tap('days.today');
   await app.capture('daily-overview');
   await app.tapText('Long Acre');
@@ -15,12 +15,12 @@ async function captureDays(app: ScreenshotPage) {
   await app.tap('common.close');
   await app.tap('detail.editDetails');
   await app.capture('operation-edit');
-  await app.tap('common.back');
+  await app.goBack();
   await app.tap('detail.delete.button');
   await app.capture('detail-delete');
   await app.tap('common.cancel');
-  await app.tap('common.back');
-  await app.tap('common.back');
+  await app.goBack();
+  await app.goBack();
 }
 
 async function captureStatement(app: ScreenshotPage) {
@@ -42,7 +42,7 @@ async function captureStatement(app: ScreenshotPage) {
   await app.tapText('Hollow Lane', 'radio');
   await app.tap('statement.periods.lastMonth', 'radio');
   await app.capture('statement-empty');
-  await app.tap('common.back');
+  await app.goBack();
 }
 
 async function captureMasterData(app: ScreenshotPage) {
@@ -50,24 +50,24 @@ async function captureMasterData(app: ScreenshotPage) {
   await app.capture('vehicles');
   await app.tapText('Zunhammer');
   await app.captureScrolled('vehicle-edit');
-  await app.tap('common.back');
+  await app.goBack();
   await app.tapText(app.t('vehicles.archived.link', {archivedCount: 1}));
   await app.capture('vehicles-archived');
-  await app.tap('common.back');
+  await app.goBack();
   await app.tap('farms.title', 'tab');
   await app.capture('farms');
   await app.tapText('Oakridge Farm');
   await app.capture('farm');
   await app.tapText('Long Acre');
   await app.capture('field-edit');
-  await app.tap('common.back');
+  await app.goBack();
   await app.tap('farms.editFarm');
   await app.capture('farm-edit');
   await app.tap('farms.deleteFarm.button');
   await app.capture('farm-delete');
   await app.tap('common.cancel');
-  await app.tap('common.back');
-  await app.tap('common.back');
+  await app.goBack();
+  await app.goBack();
 }
 
 async function captureSettings(app: ScreenshotPage) {
@@ -82,7 +82,7 @@ async function captureSettings(app: ScreenshotPage) {
   await app.tap('common.cancel');
   await app.tap('settings.privacy.title');
   await app.capture('privacy');
-  await app.tap('common.back');
+  await app.goBack();
 }
 
 async function captureRestore(app: ScreenshotPage) {
@@ -91,7 +91,7 @@ async function captureRestore(app: ScreenshotPage) {
     page.waitForEvent('download'),
     app.tap('backup.create'),
   ]);
-  await app.tap('common.back');
+  await app.goBack();
   await app.tap('days.title', 'tab');
   await app.capture('days-backed-up');
   await Promise.all([
