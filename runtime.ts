@@ -1,4 +1,4 @@
-import {noop} from 'es-toolkit/function';
+import {noop} from 'es-toolkit/function/noop';
 import {createDatabase} from './database/connection';
 import {migrateDatabase} from './database/migrate';
 import {loadSettings} from './redux/actions/settingsActions';

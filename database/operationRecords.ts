@@ -1,4 +1,5 @@
-import {difference, groupBy} from 'es-toolkit/array';
+import {difference} from 'es-toolkit/array/difference';
+import {groupBy} from 'es-toolkit/array/groupBy';
 import type {Operation} from '../models/operation';
 import type {OperationRecord} from '../models/operationRecord';
 import type {SqlExecutor} from './connection';

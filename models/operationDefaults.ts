@@ -1,4 +1,5 @@
-import {compact, uniq} from 'es-toolkit/array';
+import {compact} from 'es-toolkit/array/compact';
+import {uniq} from 'es-toolkit/array/uniq';
 import {findById, listVehiclesInUse, type MasterData} from './masterData';
 import type {Operation, OperationDetails, OperationMode} from './operation';
 import type {Vehicle, VehicleType} from './vehicle';

@@ -1,5 +1,5 @@
 import {millisecondsInHour, millisecondsInMinute} from 'date-fns/constants';
-import {round} from 'es-toolkit/math';
+import {round} from 'es-toolkit/math/round';
 import type {Operation} from './operation';
 import {multiplyPrice, type Money} from './price';
 import type {Quantity} from './quantity';

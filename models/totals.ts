@@ -1,5 +1,5 @@
-import {compact} from 'es-toolkit/array';
-import {sumBy} from 'es-toolkit/math';
+import {compact} from 'es-toolkit/array/compact';
+import {sumBy} from 'es-toolkit/math/sumBy';
 import type {NameSnapshot, Operation} from './operation';
 import {
   getCharge,

@@ -1,4 +1,5 @@
-import {compact, uniq} from 'es-toolkit/array';
+import {compact} from 'es-toolkit/array/compact';
+import {uniq} from 'es-toolkit/array/uniq';
 import sanitize from 'sanitize-filename';
 import type {DateRange} from '../models/localDate';
 import {TEMPORARY_DIRECTORY} from '../services/FileStore';

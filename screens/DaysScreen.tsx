@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {groupBy} from 'es-toolkit/array';
+import {groupBy} from 'es-toolkit/array/groupBy';
 import {SectionList, StyleSheet, View} from 'react-native';
 import {CalendarArtwork} from '../assets/svgs';
 import {Button} from '../components/common/Button';

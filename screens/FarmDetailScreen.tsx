@@ -1,4 +1,4 @@
-import {sumBy} from 'es-toolkit/math';
+import {sumBy} from 'es-toolkit/math/sumBy';
 import {View} from 'react-native';
 import {Button} from '../components/common/Button';
 import {IconButton} from '../components/common/IconButton';

@@ -1,4 +1,4 @@
-import {partition} from 'es-toolkit/array';
+import {partition} from 'es-toolkit/array/partition';
 import {useState} from 'react';
 import {FlatList} from 'react-native';
 import {CalendarArtwork} from '../assets/svgs';

@@ -1,5 +1,6 @@
 import {Mutex} from 'async-mutex';
-import {noop, once} from 'es-toolkit/function';
+import {noop} from 'es-toolkit/function/noop';
+import {once} from 'es-toolkit/function/once';
 import {
   addActiveLoad,
   changeZone,

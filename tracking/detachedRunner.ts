@@ -1,4 +1,4 @@
-import {noop} from 'es-toolkit/function';
+import {noop} from 'es-toolkit/function/noop';
 import type {Clock} from '../services/Clock';
 import {createStopwatch} from './stopwatch';
 

@@ -1,4 +1,4 @@
-import {isEqual} from 'es-toolkit/predicate';
+import {isEqual} from 'es-toolkit/predicate/isEqual';
 import type {OperationRecord} from '../models/operationRecord';
 import {zoneSchema, type Zone} from '../models/zone';
 import {replaceZone} from './activeOperation';

@@ -1,5 +1,5 @@
 import {millisecondsInHour} from 'date-fns/constants';
-import {noop} from 'es-toolkit/function';
+import {noop} from 'es-toolkit/function/noop';
 import {listLoads} from '../models/loads';
 import type {Operation} from '../models/operation';
 import {getTargetLoadCount} from '../models/operationFigures';

@@ -1,4 +1,4 @@
-import {isEqual} from 'es-toolkit/predicate';
+import {isEqual} from 'es-toolkit/predicate/isEqual';
 import {resetSide} from '../counting/processFix';
 import type {PermissionState} from '../models/permissions';
 import {publishState, updateLocationRequest} from './publishState';

@@ -1,4 +1,4 @@
-import {takeRight} from 'es-toolkit/array';
+import {takeRight} from 'es-toolkit/array/takeRight';
 import type {FixOutcome} from '../counting/processFix';
 import type {Database} from '../database/connection';
 import {deleteLogEntries, listLogEntries} from '../database/gpsLogRepository';

@@ -1,4 +1,4 @@
-import {takeRight} from 'es-toolkit/array';
+import {takeRight} from 'es-toolkit/array/takeRight';
 import {isValidFix, type Fix, type SamplingProfile} from '../models/fix';
 import {
   getDistanceM,

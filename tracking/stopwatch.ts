@@ -1,4 +1,4 @@
-import {clamp} from 'es-toolkit/math';
+import {clamp} from 'es-toolkit/math/clamp';
 import type {Clock} from '../services/Clock';
 
 /** A larger difference between two readings is taken for a clock step. */

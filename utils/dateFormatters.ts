@@ -1,4 +1,4 @@
-import {memoize} from 'es-toolkit/function';
+import {memoize} from 'es-toolkit/function/memoize';
 import {toWallClock, type DateRange, type LocalDate} from '../models/localDate';
 import type {Operation} from '../models/operation';
 

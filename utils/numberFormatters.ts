@@ -1,5 +1,5 @@
-import {memoize} from 'es-toolkit/function';
-import {round} from 'es-toolkit/math';
+import {memoize} from 'es-toolkit/function/memoize';
+import {round} from 'es-toolkit/math/round';
 import type {TFunction} from 'i18next';
 import {HECTARES_PER_UNIT, type AreaUnit} from '../models/area';
 import {

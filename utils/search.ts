@@ -1,4 +1,4 @@
-import {deburr} from 'es-toolkit/string';
+import {deburr} from 'es-toolkit/string/deburr';
 
 /** Ignores case, accents and punctuation, and reads "ue" as "ü". */
 function toSearchKey(text: string): string {

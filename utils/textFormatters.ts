@@ -1,4 +1,4 @@
-import {compact} from 'es-toolkit/array';
+import {compact} from 'es-toolkit/array/compact';
 import type {TFunction} from 'i18next';
 import type {NameSnapshot, Operation} from '../models/operation';
 import type {VehicleIdentity} from '../models/vehicle';

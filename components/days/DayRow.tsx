@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {compact, uniq} from 'es-toolkit/array';
+import {compact} from 'es-toolkit/array/compact';
+import {uniq} from 'es-toolkit/array/uniq';
 import {memo} from 'react';
 import {shiftLocalDate, type LocalDate} from '../../models/localDate';
 import type {OperationGroup} from '../../models/totals';

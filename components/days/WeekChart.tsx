@@ -1,4 +1,5 @@
-import {range, sumBy} from 'es-toolkit/math';
+import {range} from 'es-toolkit/math/range';
+import {sumBy} from 'es-toolkit/math/sumBy';
 import {View} from 'react-native';
 import {shiftLocalDate, type LocalDate} from '../../models/localDate';
 import type {OperationGroup} from '../../models/totals';

@@ -1,4 +1,4 @@
-import {uniq} from 'es-toolkit/array';
+import {uniq} from 'es-toolkit/array/uniq';
 import {isActiveCorrection} from '../../models/correction';
 import {isManualOperation} from '../../models/operation';
 import type {OperationRecord} from '../../models/operationRecord';

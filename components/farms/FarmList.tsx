@@ -1,4 +1,4 @@
-import {groupBy} from 'es-toolkit/array';
+import {groupBy} from 'es-toolkit/array/groupBy';
 import {FlatList, StyleSheet, View} from 'react-native';
 import type {MasterData} from '../../models/masterData';
 import {useListUnbilledTotalsQuery} from '../../redux/api/recordsApi';

@@ -1,4 +1,4 @@
-import {noop} from 'es-toolkit/function';
+import {noop} from 'es-toolkit/function/noop';
 import {useEffect} from 'react';
 import {AppState} from 'react-native';
 import {useServices, useTracker} from '../../context/RuntimeContext';

@@ -1,4 +1,4 @@
-import {range} from 'es-toolkit/math';
+import {range} from 'es-toolkit/math/range';
 import {useRef, useState} from 'react';
 import {StyleSheet, View, type GestureResponderEvent} from 'react-native';
 import Svg, {Circle, Path, Polyline} from 'react-native-svg';

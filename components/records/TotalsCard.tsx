@@ -1,4 +1,4 @@
-import {compact} from 'es-toolkit/array';
+import {compact} from 'es-toolkit/array/compact';
 import type {Totals} from '../../models/totals';
 import {useLocalization} from '../../redux/hooks/hooks';
 import {formatHours} from '../../utils/durationFormatters';

@@ -1,4 +1,4 @@
-import {noop} from 'es-toolkit/function';
+import {noop} from 'es-toolkit/function/noop';
 import {previewRestore} from '../../reports/backup/previewRestore';
 import {restoreBackup} from '../../reports/backup/restoreBackup';
 import type {ReportContext} from '../../reports/reportContext';

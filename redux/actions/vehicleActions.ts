@@ -1,4 +1,4 @@
-import {noop} from 'es-toolkit/function';
+import {noop} from 'es-toolkit/function/noop';
 import * as vehicleRepository from '../../database/vehicleRepository';
 import {createId} from '../../models/entity';
 import type {Vehicle} from '../../models/vehicle';

@@ -1,4 +1,4 @@
-import {difference} from 'es-toolkit/array';
+import {difference} from 'es-toolkit/array/difference';
 import {readStoredState, type Catalog} from '../../database/backupQueries';
 import type {SqlExecutor} from '../../database/connection';
 import {mergeTombstones} from '../../database/deletedOperationRepository';

@@ -1,4 +1,4 @@
-import {difference} from 'es-toolkit/array';
+import {difference} from 'es-toolkit/array/difference';
 import {z} from 'zod';
 import type {Catalog} from '../../database/backupQueries';
 import type {OperationRecord} from '../../models/operationRecord';

@@ -1,4 +1,5 @@
-import {chunk, unionBy} from 'es-toolkit/array';
+import {chunk} from 'es-toolkit/array/chunk';
+import {unionBy} from 'es-toolkit/array/unionBy';
 import {
   listOperationIds,
   listRecordsByIds,

@@ -1,5 +1,5 @@
-import {sumBy} from 'es-toolkit/math';
-import {isEqual} from 'es-toolkit/predicate';
+import {sumBy} from 'es-toolkit/math/sumBy';
+import {isEqual} from 'es-toolkit/predicate/isEqual';
 import {readStoredState} from '../../database/backupQueries';
 import type {DateRange, LocalDate} from '../../models/localDate';
 import type {ReportContext} from '../reportContext';

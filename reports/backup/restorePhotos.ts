@@ -1,4 +1,5 @@
-import {compact, uniq} from 'es-toolkit/array';
+import {compact} from 'es-toolkit/array/compact';
+import {uniq} from 'es-toolkit/array/uniq';
 import {createId} from '../../models/entity';
 import type {Vehicle} from '../../models/vehicle';
 import {PHOTO_DIRECTORY, type FileStore} from '../../services/FileStore';

@@ -1,4 +1,4 @@
-import {sumBy} from 'es-toolkit/math';
+import {sumBy} from 'es-toolkit/math/sumBy';
 import {Deflate, Zip, ZipPassThrough} from 'fflate';
 import type {FileStore} from '../../services/FileStore';
 import {yieldToUi} from '../yieldToUi';

@@ -1,4 +1,4 @@
-import {chunk} from 'es-toolkit/array';
+import {chunk} from 'es-toolkit/array/chunk';
 import type {GpsLogEntry} from '../../models/gpsLog';
 import {getLocalDate, type DateRange} from '../../models/localDate';
 import type {Operation} from '../../models/operation';

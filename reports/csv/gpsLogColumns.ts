@@ -1,4 +1,4 @@
-import {round} from 'es-toolkit/math';
+import {round} from 'es-toolkit/math/round';
 import type {GpsLogEntry} from '../../models/gpsLog';
 import type {CsvColumn, CsvDialect} from './csvFormat';
 

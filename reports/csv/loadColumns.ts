@@ -1,6 +1,6 @@
-import {groupBy} from 'es-toolkit/array';
-import {memoize} from 'es-toolkit/function';
-import {round} from 'es-toolkit/math';
+import {groupBy} from 'es-toolkit/array/groupBy';
+import {memoize} from 'es-toolkit/function/memoize';
+import {round} from 'es-toolkit/math/round';
 import type {TFunction} from 'i18next';
 import type {SqlExecutor} from '../../database/connection';
 import {listCorrections} from '../../database/correctionRepository';

@@ -1,5 +1,5 @@
 import {millisecondsInHour} from 'date-fns/constants';
-import {round} from 'es-toolkit/math';
+import {round} from 'es-toolkit/math/round';
 import {HECTARES_PER_UNIT, type AreaUnit} from '../../models/area';
 import {isManualOperation, type Operation} from '../../models/operation';
 import {

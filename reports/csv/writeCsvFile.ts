@@ -1,4 +1,4 @@
-import {chunk} from 'es-toolkit/array';
+import {chunk} from 'es-toolkit/array/chunk';
 import {strToU8} from 'fflate';
 import type {ExportFile} from '../../services/ShareService';
 import type {ReportContext} from '../reportContext';

@@ -1,4 +1,4 @@
-import {compact} from 'es-toolkit/array';
+import {compact} from 'es-toolkit/array/compact';
 import type {TFunction} from 'i18next';
 import type {LocalDate} from '../../models/localDate';
 import type {Operation} from '../../models/operation';

@@ -1,4 +1,5 @@
-import {countBy, uniqBy} from 'es-toolkit/array';
+import {countBy} from 'es-toolkit/array/countBy';
+import {uniqBy} from 'es-toolkit/array/uniqBy';
 import {reviewLoads} from '../../counting/reviewLoads';
 import {isActiveCorrection} from '../../models/correction';
 import type {Operation} from '../../models/operation';

@@ -1,4 +1,5 @@
-import {chunk, compact} from 'es-toolkit/array';
+import {chunk} from 'es-toolkit/array/chunk';
+import {compact} from 'es-toolkit/array/compact';
 import type {Settings} from '../../models/settings';
 import {
   createRow,

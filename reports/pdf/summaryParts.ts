@@ -1,4 +1,4 @@
-import {sumBy} from 'es-toolkit/math';
+import {sumBy} from 'es-toolkit/math/sumBy';
 import type {TFunction} from 'i18next';
 import {isManualOperation, type Operation} from '../../models/operation';
 import {

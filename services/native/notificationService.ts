@@ -1,6 +1,6 @@
 import notifee, {AlarmType, TriggerType} from '@notifee/react-native';
-import {isEqual} from 'es-toolkit/predicate';
-import {escape} from 'es-toolkit/string';
+import {isEqual} from 'es-toolkit/predicate/isEqual';
+import {escape} from 'es-toolkit/string/escape';
 import type {
   NotificationService,
   NotificationText,

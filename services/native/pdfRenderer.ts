@@ -1,6 +1,6 @@
 import {moveFile} from '@dr.pogodin/react-native-fs';
 import {Mutex} from 'async-mutex';
-import {withTimeout} from 'es-toolkit/promise';
+import {withTimeout} from 'es-toolkit/promise/withTimeout';
 import {generatePDF} from 'react-native-html-to-pdf';
 import type {PdfRenderer, PdfRequest} from '../PdfRenderer';
 import {prepareDestination} from './fileOperations';

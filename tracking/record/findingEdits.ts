@@ -1,4 +1,4 @@
-import {pick} from 'es-toolkit/object';
+import {pick} from 'es-toolkit/object/pick';
 import {reviewLoads} from '../../counting/reviewLoads';
 import type {Finding} from '../../models/correction';
 import type {OperationRecord} from '../../models/operationRecord';

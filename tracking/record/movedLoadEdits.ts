@@ -1,4 +1,4 @@
-import {without} from 'es-toolkit/array';
+import {without} from 'es-toolkit/array/without';
 import {reviewLoads} from '../../counting/reviewLoads';
 import {isActiveCorrection} from '../../models/correction';
 import {listLoads} from '../../models/loads';

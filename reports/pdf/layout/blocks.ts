@@ -1,5 +1,6 @@
-import {compact} from 'es-toolkit/array';
-import {sum, sumBy} from 'es-toolkit/math';
+import {compact} from 'es-toolkit/array/compact';
+import {sum} from 'es-toolkit/math/sum';
+import {sumBy} from 'es-toolkit/math/sumBy';
 import {html, type Html} from './html';
 import {
   COLUMN_GAP_PT,

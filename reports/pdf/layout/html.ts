@@ -1,4 +1,4 @@
-import {escape} from 'es-toolkit/string';
+import {escape} from 'es-toolkit/string/escape';
 
 /** Markup that is safe to insert. Only this module can construct it. */
 class Html {

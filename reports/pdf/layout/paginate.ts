@@ -1,4 +1,4 @@
-import {sumBy} from 'es-toolkit/math';
+import {sumBy} from 'es-toolkit/math/sumBy';
 import {yieldToUi} from '../../yieldToUi';
 import {createSpacer, EMPTY_BLOCK, type Block, type Box} from './blocks';
 import {CONTENT_WIDTH_PT} from './styles';

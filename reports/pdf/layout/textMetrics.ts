@@ -1,5 +1,5 @@
-import {memoize} from 'es-toolkit/function';
-import {sum} from 'es-toolkit/math';
+import {memoize} from 'es-toolkit/function/memoize';
+import {sum} from 'es-toolkit/math/sum';
 
 /**
  * Upper bounds of the advance widths in Helvetica, Arial and Roboto, regular

@@ -1,5 +1,6 @@
 import {setAccessToken, setTelemetryEnabled} from '@rnmapbox/maps';
-import {noop, once} from 'es-toolkit/function';
+import {noop} from 'es-toolkit/function/noop';
+import {once} from 'es-toolkit/function/once';
 import {useEffect, useState} from 'react';
 import type {SatelliteMapProps} from '../../SatelliteMap';
 import {MapboxMap} from './MapboxMap';

@@ -1,5 +1,5 @@
 import type {MapState} from '@rnmapbox/maps';
-import {debounce} from 'es-toolkit/function';
+import {debounce} from 'es-toolkit/function/debounce';
 import {useEffect, useMemo, useState} from 'react';
 import type {MapCamera, SatelliteMapProps} from '../../SatelliteMap';
 
