@@ -37,9 +37,9 @@ export const iosPermissionService: PermissionService = {
       notifications: toPermissionStatus(notifications.status),
       batteryExemption: 'unavailable',
       isLocationPrecise: !isApproximate,
-      // iOS reports its location switch as a blocked permission, and
-      // `provider.enabled` is also false before the first request.
-      isLocationEnabled: true,
+      // With location services off, iOS always reports a blocked permission.
+      // `provider.enabled` alone can also be false before the first request.
+      isLocationEnabled: provider.enabled || location !== 'blocked',
     };
   },
 

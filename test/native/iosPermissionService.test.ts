@@ -35,6 +35,24 @@ test('reports approximate location', async () => {
   });
 });
 
+test.each([
+  {enabled: false, expectedBlocker: 'services_off'},
+  {enabled: true, expectedBlocker: 'no_location'},
+])(
+  'a blocked permission is $expectedBlocker if provider.enabled is $enabled',
+  async ({enabled, expectedBlocker}) => {
+    permissionStatuses.set(LOCATION_WHEN_IN_USE, 'blocked');
+    geolocation.getProviderState.mockResolvedValue({
+      ...PROVIDER_STATE,
+      enabled,
+    });
+
+    expect(getLocationBlocker(await iosPermissionService.getState())).toBe(
+      expectedBlocker,
+    );
+  },
+);
+
 test('a fresh install lacks the permission, not location services', async () => {
   permissionStatuses.set(LOCATION_WHEN_IN_USE, 'denied');
   geolocation.getProviderState.mockResolvedValue({
