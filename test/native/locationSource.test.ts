@@ -78,6 +78,15 @@ describe('configuration', () => {
     });
   });
 
+  test('replaces the placeholder text of the permission dialog', async () => {
+    await startSource();
+
+    expect(sdkState.config.app?.backgroundPermissionRationale).toMatchObject({
+      title: 'Using GPS',
+      message: 'Stays on this phone',
+    });
+  });
+
   test('a request of a screen needs no background access', async () => {
     await startSource({...REQUEST, isPersistent: false});
 
