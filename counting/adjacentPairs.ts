@@ -1,4 +1,4 @@
-import {zip} from 'es-toolkit/array';
+import {zip} from 'es-toolkit/array/zip';
 
 /** Example: `[a, b, c]` gives `[[a, b], [b, c]]`. */
 export function listAdjacentPairs<Item>(items: Item[]): [Item, Item][] {

@@ -1,5 +1,6 @@
-import {compact, sortBy} from 'es-toolkit/array';
-import {medianBy} from 'es-toolkit/math';
+import {compact} from 'es-toolkit/array/compact';
+import {sortBy} from 'es-toolkit/array/sortBy';
+import {medianBy} from 'es-toolkit/math/medianBy';
 import {listLoads} from '../models/loads';
 import type {OperationRecord} from '../models/operationRecord';
 import {getUnpausedMs} from './pauseTime';

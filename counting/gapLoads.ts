@@ -1,6 +1,8 @@
 import {millisecondsInMinute} from 'date-fns/constants';
-import {compact, maxBy} from 'es-toolkit/array';
-import {medianBy, range} from 'es-toolkit/math';
+import {compact} from 'es-toolkit/array/compact';
+import {maxBy} from 'es-toolkit/array/maxBy';
+import {medianBy} from 'es-toolkit/math/medianBy';
+import {range} from 'es-toolkit/math/range';
 import type {Finding} from '../models/correction';
 import {listLoads} from '../models/loads';
 import type {OperationRecord} from '../models/operationRecord';

@@ -1,4 +1,4 @@
-import {sumBy} from 'es-toolkit/math';
+import {sumBy} from 'es-toolkit/math/sumBy';
 import type {Pause} from '../models/operationRecord';
 
 /** Returns how much of the period from `fromAt` to `toAt` was paused. */

@@ -1,6 +1,6 @@
 import {millisecondsInMinute} from 'date-fns/constants';
-import {compact} from 'es-toolkit/array';
-import {meanBy} from 'es-toolkit/math';
+import {compact} from 'es-toolkit/array/compact';
+import {meanBy} from 'es-toolkit/math/meanBy';
 import type {Operation, OperationMode} from '../models/operation';
 import type {OperationRecord} from '../models/operationRecord';
 import type {PlausibilityWarning} from '../models/plausibility';

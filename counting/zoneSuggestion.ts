@@ -1,4 +1,4 @@
-import {medianBy} from 'es-toolkit/math';
+import {medianBy} from 'es-toolkit/math/medianBy';
 import type {FindingCause} from '../models/correction';
 import type {OperationRecord} from '../models/operationRecord';
 import type {Visit} from '../models/visit';
