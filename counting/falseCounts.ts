@@ -78,6 +78,8 @@ function checkRepetition(
   }
   const {record, baseline} = context;
   const stay = getStay(event, visit, record);
+  // A field change leaves no baseline, but the visit's load is known to be counted.
+  const hasEvidence = baseline !== null || visit.arrival === 'handover';
   return {
     cause: 'repeated_crossing',
     evidence: {
@@ -85,8 +87,8 @@ function checkRepetition(
       typicalDurationMs: baseline?.tripMs ?? null,
     },
     isCertain:
-      baseline !== null &&
-      !canBeSeparateLoad(stay, baseline.standstillMs, context),
+      hasEvidence &&
+      !canBeSeparateLoad(stay, baseline?.standstillMs ?? 0, context),
   };
 }
 

@@ -22,7 +22,7 @@ interface Baseline {
 export interface ReviewContext {
   record: OperationRecord;
   visits: VisitEvidence[];
-  /** Null with too few visits, in which case no finding is certain. */
+  /** Null with too few visits. */
   baseline: Baseline | null;
   thresholds: ReviewThresholds;
 }

@@ -125,6 +125,7 @@ export function endVisitTracking(
 export function carryOverVisit(
   state: VisitState,
   {id: operationId, startedAt}: Pick<Operation, 'id' | 'startedAt'>,
+  arrival: VisitTransition,
 ): VisitState {
   const {openVisit, excursion} = state.history;
   return {
@@ -137,11 +138,7 @@ export function carryOverVisit(
         id: createVisitId(operationId, 0),
         operationId,
         startedAt,
-        arrival:
-          state.autoCount > openVisit.priorAutoCount ||
-          openVisit.arrival === 'handover'
-            ? 'handover'
-            : 'setup',
+        arrival,
         priorAutoCount: 0,
       },
       excursion,

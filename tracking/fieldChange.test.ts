@@ -1,4 +1,4 @@
-import {MINUTE_MS} from '../test/builders';
+import {MINUTE_MS, SECOND_MS} from '../test/builders';
 import {
   restartProcess,
   startTestOperation,
@@ -223,5 +223,100 @@ describe('harvesting', () => {
 
       expect(await endAndListCounts(app)).toEqual([2, 4]);
     });
+  });
+});
+
+describe('harvesting, with the vehicle stopped at the edge of the zone', () => {
+  const EDGE_DISTANCE_M = 65;
+
+  /** Four loads are delivered, so the load review has a baseline. */
+  async function startWithFifthLoadOnBoard() {
+    const app = await startTestOperation({mode: 'harvesting'});
+    await app.vehicle.driveCycles(5);
+    return app;
+  }
+
+  async function stopAtEdge({vehicle}: TestTracker, durationMs: number) {
+    await vehicle.driveTo(EDGE_DISTANCE_M);
+    await vehicle.standStill(durationMs);
+  }
+
+  describe.each([
+    ['finished_field', 1, 0],
+    ['next_field', 0, 1],
+  ] as const)('bills the %s once', (loadOnBoard, finishedCount, nextCount) => {
+    test.each([
+      [5 * SECOND_MS, 4],
+      [2 * MINUTE_MS, 4],
+      [2 * MINUTE_MS, 0],
+    ])(
+      'for a load that queues for %i ms and is followed by %i more',
+      async (durationMs, laterCount) => {
+        const app = await startWithFifthLoadOnBoard();
+        await stopAtEdge(app, durationMs);
+
+        await changeField(app, loadOnBoard);
+        await app.vehicle.driveCycles(1 + laterCount);
+
+        expect(await endAndListCounts(app)).toEqual([
+          4 + finishedCount,
+          laterCount + nextCount,
+        ]);
+      },
+    );
+
+    test('for a load that crossed the zone before it queued', async () => {
+      const app = await startWithFifthLoadOnBoard();
+      await app.vehicle.driveTo(0);
+      await stopAtEdge(app, 2 * MINUTE_MS);
+
+      await changeField(app, loadOnBoard);
+      await app.vehicle.driveCycles(5);
+
+      expect(await endAndListCounts(app)).toEqual([
+        4 + finishedCount,
+        4 + nextCount,
+      ]);
+    });
+
+    test('for a load whose first entry was undone', async () => {
+      const app = await startWithFifthLoadOnBoard();
+      await app.vehicle.driveTo(0);
+      await stopAtEdge(app, 2 * MINUTE_MS);
+      await app.tracker.undoLastLoad();
+
+      await changeField(app, loadOnBoard);
+      await app.vehicle.driveCycles(5);
+
+      expect(await endAndListCounts(app)).toEqual([
+        4 + finishedCount,
+        4 + nextCount,
+      ]);
+    });
+
+    test('for a load that is then tipped there', async () => {
+      const app = await startWithFifthLoadOnBoard();
+      await stopAtEdge(app, 5 * SECOND_MS);
+
+      await changeField(app, loadOnBoard);
+      await app.vehicle.standStill(MINUTE_MS);
+      await app.vehicle.visitField();
+      await app.vehicle.driveCycles(4);
+
+      expect(await endAndListCounts(app)).toEqual([
+        4 + finishedCount,
+        4 + nextCount,
+      ]);
+    });
+  });
+
+  test('does not bill the empty departure through the zone', async () => {
+    const app = await startWithFifthLoadOnBoard();
+    await stopAtEdge(app, 2 * MINUTE_MS);
+
+    await changeField(app, null);
+    await app.vehicle.driveTo(-400);
+
+    expect(await endAndListCounts(app)).toEqual([5, 0]);
   });
 });

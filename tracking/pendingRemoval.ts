@@ -11,7 +11,7 @@ export function isOnCountedSide({record, counting}: ActiveOperation): boolean {
 }
 
 /** Keeps the load review from adding a load for the open visit. */
-export function markVisitHandedOver(state: VisitState): VisitState {
+function markVisitHandedOver(state: VisitState): VisitState {
   const {openVisit} = state.history;
   return {
     ...state,

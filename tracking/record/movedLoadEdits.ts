@@ -49,18 +49,20 @@ export function retargetRemoval(record: OperationRecord): OperationRecord {
   if (!removal) {
     return record;
   }
-  const falseEventIds = reviewLoads({
+  const findings = reviewLoads({
     ...record,
     corrections: without(corrections, removal),
-  })
-    .filter(({isCertain, status}) => isCertain && status !== 'reversed')
-    .map(finding => finding.zoneEventId);
-  const event = events.find(
-    ({id, counted}) => counted && !falseEventIds.includes(id),
+  }).filter(({isCertain, status}) => isCertain && status !== 'reversed');
+  const findFinding = (eventId: string | null) =>
+    findings.find(({zoneEventId}) => zoneEventId === eventId);
+  const visitId = findFinding(removal.zoneEventId)?.visitId;
+  const isDriveThrough = findings.some(
+    finding => finding.visitId === visitId && finding.cause === 'drive_through',
   );
+  const event = events.find(({id, counted}) => counted && !findFinding(id));
   if (
     !event ||
-    !falseEventIds.includes(removal.zoneEventId) ||
+    !isDriveThrough ||
     activeCorrections.some(({zoneEventId}) => zoneEventId === event.id)
   ) {
     return record;
