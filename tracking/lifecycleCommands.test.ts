@@ -225,6 +225,34 @@ describe('continueOperation', () => {
     });
   });
 
+  test.each([
+    [2 * HOUR_MS - 1, 0],
+    [2 * HOUR_MS, 2 * HOUR_MS],
+  ])('after %i ms stores a pause of %i ms', async (endedMs, expectedMs) => {
+    const app = await startTestOperation();
+    await app.tracker.endOperation();
+    await app.clock.advanceBy(endedMs);
+
+    await app.tracker.continueOperation(app.operationId);
+
+    expect(app.getLive()?.record.operation.pausedDurationMs).toBe(expectedMs);
+  });
+
+  test('stores the time of another operation as a pause', async () => {
+    const app = await startTestOperation();
+    await app.clock.advanceBy(MINUTE_MS);
+    await app.tracker.endOperation();
+    await app.tracker.startOperation(buildSetup());
+    await app.clock.advanceBy(30 * MINUTE_MS);
+    await app.tracker.endOperation();
+
+    await app.tracker.continueOperation(app.operationId);
+
+    expect(app.getLive()?.record.operation.pausedDurationMs).toBe(
+      30 * MINUTE_MS,
+    );
+  });
+
   test('rejects a saved operation', async () => {
     const {tracker} = await createTestTracker({
       records: [buildRecord(1, {id: 'saved'})],

@@ -1,3 +1,5 @@
+import {millisecondsInHour} from 'date-fns/constants';
+import {listRecentOperations} from '../database/operationRepository';
 import {readTrackerState} from '../database/trackerStateRepository';
 import type {OperationSetup} from '../models/operation';
 import {
@@ -8,10 +10,13 @@ import {
 import {getNextSetup, handOverToNextField} from './fieldChange';
 import {startTicks, stopTicks} from './handleTick';
 import {publishState} from './publishState';
-import {reopenRecord} from './record/lifecycleEdits';
+import {closePause, openPause, reopenRecord} from './record/lifecycleEdits';
 import {getBlocker, type Runtime} from './runtime';
 import {createRecord, readEndedRecord} from './storedRecords';
 import type {FieldChange} from './trackerTypes';
+
+/** A longer time between End and "Continue counting" is a break, such as a night. */
+const MAX_ACCIDENTAL_END_MS = 2 * millisecondsInHour;
 
 export async function resumeStoredOperation(runtime: Runtime): Promise<void> {
   if (runtime.isInitialized) {
@@ -78,12 +83,22 @@ export async function continueOperation(
   operationId: string,
 ): Promise<void> {
   assertCanStart(runtime);
-  const record = await readEndedRecord(runtime.database, operationId);
-  const state = await readTrackerState(runtime.database);
-  const lastFixAt = record.operation.endedAt ?? state.lastFixAt;
+  const {database, services} = runtime;
+  const endedRecord = await readEndedRecord(database, operationId);
+  const [latestOperation] = await listRecentOperations(database, 1);
+  const state = await readTrackerState(database);
+  const now = services.clock.now();
+  const endedAt = endedRecord.operation.endedAt ?? now;
+  const wasAccidental =
+    latestOperation?.id === operationId &&
+    now - endedAt < MAX_ACCIDENTAL_END_MS;
+  // Otherwise the time since the end would be billed as working time.
+  const record = wasAccidental
+    ? endedRecord
+    : closePause(openPause(endedRecord, endedAt), now);
   await startCounting(
     runtime,
-    activateRecord(reopenRecord(record), {...state, lastFixAt}),
+    activateRecord(reopenRecord(record), {...state, lastFixAt: endedAt}),
   );
 }
 
