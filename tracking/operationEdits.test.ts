@@ -154,6 +154,35 @@ describe('updateOperation', () => {
     });
   });
 
+  test('drops the name of a deleted field when the farm changes', async () => {
+    const app = await createTestTracker({
+      farms: [buildFarm(), buildFarm({id: 'farm-2', name: 'Mill Farm'})],
+      records: [buildRecord(3, {id: ID, fieldId: null})],
+    });
+
+    await updateOperation(app, ID, {
+      ...CHANGES,
+      farmId: 'farm-2',
+      fieldId: null,
+    });
+
+    expect((await app.readRecord(ID)).operation.snapshot).toMatchObject({
+      farmName: 'Mill Farm',
+      fieldName: null,
+      areaHa: null,
+    });
+  });
+
+  test('keeps the field name when a deleted farm is replaced', async () => {
+    const app = await seedOperation({farmId: null, fieldId: null});
+
+    await updateOperation(app, ID, {...CHANGES, fieldId: null});
+
+    expect((await app.readRecord(ID)).operation.snapshot.fieldName).toBe(
+      'Long Acre',
+    );
+  });
+
   test("derives localDate with the operation's offset, not the device's", async () => {
     const app = await seedOperation();
     app.clock.utcOffsetMin = -300;

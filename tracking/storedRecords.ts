@@ -45,13 +45,19 @@ export async function refreshSnapshot(
   details: OperationDetails,
 ): Promise<NameSnapshot> {
   const {snapshot} = await readCopiedValues(transaction, details);
-  const selectSource = (idKey: 'vehicleId' | 'farmId' | 'fieldId') =>
-    details[idKey] === operation[idKey] ? operation.snapshot : snapshot;
+  const selectSource = (isUnchanged: boolean) =>
+    isUnchanged ? operation.snapshot : snapshot;
+  const isSameFarm = details.farmId === operation.farmId;
+  // A deleted field has no id. Its name follows only the successor of a deleted farm.
+  const {fieldName, areaHa} = selectSource(
+    details.fieldId === operation.fieldId &&
+      (isSameFarm || operation.farmId === null),
+  );
   return {
-    vehicle: selectSource('vehicleId').vehicle,
-    farmName: selectSource('farmId').farmName,
-    fieldName: selectSource('fieldId').fieldName,
-    areaHa: selectSource('fieldId').areaHa,
+    vehicle: selectSource(details.vehicleId === operation.vehicleId).vehicle,
+    farmName: selectSource(isSameFarm).farmName,
+    fieldName,
+    areaHa,
   };
 }
 
