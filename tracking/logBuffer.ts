@@ -20,6 +20,11 @@ const NO_MEASUREMENTS = {
   rejected: null,
 };
 
+interface ProcessedFix {
+  fix: Fix;
+  outcome: FixOutcome;
+}
+
 function toFiniteOrNull(value: number | null): number | null {
   return Number.isFinite(value) ? value : null;
 }
@@ -31,6 +36,8 @@ export function createLogBuffer(database: Database, clock: Clock) {
   let entries: GpsLogEntry[] = [];
   let lastId = 0;
   let lastLoggedFix: Fix | undefined;
+  /** The latest accepted fix, if the distance filter left it out. */
+  let skippedFix: ProcessedFix | null = null;
 
   function appendEntry(
     {record, counting}: ActiveOperation,
@@ -46,15 +53,10 @@ export function createLogBuffer(database: Database, clock: Clock) {
     entries = takeRight([...entries, entry], MAX_BUFFERED_ENTRY_COUNT);
   }
 
-  function appendFix(active: ActiveOperation, fix: Fix, outcome: FixOutcome) {
-    const {rejection, sideChange, distanceM} = outcome;
-    if (!rejection) {
-      const {profile} = active.counting;
-      if (!sideChange && !passesDistanceFilter(fix, lastLoggedFix, profile)) {
-        return;
-      }
-      lastLoggedFix = fix;
-    }
+  function appendFixEntry(
+    active: ActiveOperation,
+    {fix, outcome: {rejection, distanceM}}: ProcessedFix,
+  ) {
     appendEntry(active, {
       type: 'fix',
       lat: toFiniteOrNull(fix.lat),
@@ -65,6 +67,28 @@ export function createLogBuffer(database: Database, clock: Clock) {
       rejected: rejection,
       at: toFiniteOrNull(fix.at) ?? clock.now(),
     });
+  }
+
+  function appendFix(active: ActiveOperation, fix: Fix, outcome: FixOutcome) {
+    const {rejection, sideChange} = outcome;
+    const {profile} = active.counting;
+    if (rejection || sideChange) {
+      // A replay of the log needs the preceding fix to reach the same outcome.
+      if (skippedFix) {
+        appendFixEntry(active, skippedFix);
+      }
+    } else if (!passesDistanceFilter(fix, lastLoggedFix, profile)) {
+      skippedFix = {fix, outcome};
+      return;
+    }
+    appendFixEntry(active, {fix, outcome});
+    lastLoggedFix = rejection ? lastLoggedFix : fix;
+    skippedFix = null;
+  }
+
+  function resetDistanceFilter() {
+    lastLoggedFix = undefined;
+    skippedFix = null;
   }
 
   return {
@@ -80,9 +104,7 @@ export function createLogBuffer(database: Database, clock: Clock) {
       const [lastEntry] = await listLogEntries(database, 1);
       lastId = lastEntry?.id ?? 0;
     },
-    resetDistanceFilter() {
-      lastLoggedFix = undefined;
-    },
+    resetDistanceFilter,
     getBufferedEntries: () => entries,
     markCommitted() {
       entries = [];
@@ -95,7 +117,7 @@ export function createLogBuffer(database: Database, clock: Clock) {
     async deleteEntries() {
       await deleteLogEntries(database);
       entries = [];
-      lastLoggedFix = undefined;
+      resetDistanceFilter();
     },
   };
 }

@@ -1,4 +1,3 @@
-import {millisecondsInDay} from 'date-fns/constants';
 import Papa from 'papaparse';
 import type {Fix} from '../../models/fix';
 import {parseDecimal} from './parseDecimal';
@@ -12,8 +11,6 @@ const DEFAULT_ACCURACY_M = 5;
  * microseconds, and a spreadsheet's rounded `1.8E+12`.
  */
 const TIMESTAMP_PATTERN = /^(\d{1,9}|\d{12,13})(\.0+)?$/;
-/** The replay runs every timer tick, so one wrong date would take it hours. */
-const MAX_DURATION_DAYS = 7;
 
 interface Row {
   lineNumber: number;
@@ -93,23 +90,11 @@ function parseFix({lineNumber, cells}: Row, header: string[]): Fix {
 export function parseTrace(csvText: string): Fix[] {
   const [header = {lineNumber: 1, cells: []}, ...rows] = parseRows(csvText);
   validateHeader(header);
-  const [firstRow] = rows;
-  if (!firstRow) {
+  if (rows.length === 0) {
     throw createLineError(
       header.lineNumber + 1,
       'a row must follow the header, received none',
     );
   }
-  const maxAt =
-    parseFix(firstRow, header.cells).at + MAX_DURATION_DAYS * millisecondsInDay;
-  return rows.map(row => {
-    const fix = parseFix(row, header.cells);
-    if (fix.at > maxAt) {
-      throw createLineError(
-        row.lineNumber,
-        `timestampMs must be within ${MAX_DURATION_DAYS} days of the first row, received ${fix.at}`,
-      );
-    }
-    return fix;
-  });
+  return rows.map(row => parseFix(row, header.cells));
 }

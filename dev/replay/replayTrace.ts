@@ -1,3 +1,4 @@
+import {millisecondsInHour} from 'date-fns/constants';
 import {noop} from 'es-toolkit/function';
 import {saveVehicles} from '../../database/vehicleRepository';
 import type {Fix} from '../../models/fix';
@@ -11,6 +12,9 @@ import {readEndedRecord} from '../../tracking/storedRecords';
 import {createFakeServices} from '../fakes/createFakeServices';
 import {createMemoryDatabase} from '../fakes/createMemoryDatabase';
 import {FakeClock} from '../fakes/FakeClock';
+
+/** A shared log can span weeks, and every timer tick of those would take minutes. */
+const MAX_TICKED_GAP_MS = 2 * millisecondsInHour;
 
 export interface Replay {
   fixes: Fix[];
@@ -45,7 +49,10 @@ export async function replayTrace({
     await saveVehicles(database, [buildVehicle()]);
     await tracker.initialize();
     const operationId = await tracker.startOperation(buildSetup({zone, mode}));
-    await services.locationSource.replayFixes(fixes);
+    for (const fix of fixes) {
+      clock.setTime(Math.max(clock.now(), fix.at - MAX_TICKED_GAP_MS));
+      await services.locationSource.replayFixes([fix]);
+    }
     await tracker.endOperation();
 
     const {operation} = await readEndedRecord(database, operationId);
