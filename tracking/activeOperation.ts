@@ -65,7 +65,7 @@ export function toTrackerState(active: ActiveOperation): TrackerState {
 export function replaceZone(
   active: ActiveOperation,
   zone: Zone,
-  now: number,
+  nowMs: number,
 ): ActiveOperation {
   const {record} = active;
   const zoneChange = {
@@ -73,7 +73,7 @@ export function replaceZone(
     operationId: record.operation.id,
     previousZone: active.zone,
     zone,
-    at: now,
+    at: nowMs,
   };
   return {
     ...active,
@@ -90,12 +90,12 @@ export function replaceZone(
 /** Ends the record, with its certain findings and its warnings. */
 export function endActiveOperation(
   active: ActiveOperation,
-  now: number,
+  nowMs: number,
 ): ActiveOperation {
-  const visitState = endVisitTracking(active.visitState, now);
-  const endedRecord = endRecord(applyVisits(active.record, visitState), now);
+  const visitState = endVisitTracking(active.visitState, nowMs);
+  const endedRecord = endRecord(applyVisits(active.record, visitState), nowMs);
   const record = active.hasPendingRemoval
-    ? revokeReviewedLoad(endedRecord, now)
+    ? revokeReviewedLoad(endedRecord, nowMs)
     : endedRecord;
   const warnings = checkPlausibility(record, active.counting.side);
   return {

@@ -41,7 +41,7 @@ function createZoneEvent(
 export function applyFix(
   previous: ActiveOperation,
   fix: Fix,
-  now: number,
+  nowMs: number,
 ): FixResult {
   const {zone} = previous;
   const {operation} = previous.record;
@@ -75,5 +75,5 @@ export function applyFix(
     counting,
     visitState,
   };
-  return {active: settlePendingRemoval(active, event, now), outcome, event};
+  return {active: settlePendingRemoval(active, event, nowMs), outcome, event};
 }

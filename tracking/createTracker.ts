@@ -25,8 +25,8 @@ import {createNotifier} from './notifier';
 import {createOperationStore} from './operationStore';
 import {createPositionFeed} from './positionFeed';
 import {publishState, updateLocationRequest} from './publishState';
-import type {Runtime} from './runtime';
 import {createStopwatch} from './stopwatch';
+import type {TrackerContext} from './trackerContext';
 import type {
   Tracker,
   TrackerDependencies,
@@ -37,19 +37,19 @@ import {createWatchdog} from './watchdog';
 /** Android sends no event when a permission is granted, so it is polled. */
 const PERMISSION_POLL_INTERVAL_MS = 30_000;
 
-function createRuntime(
+function createContext(
   dependencies: TrackerDependencies,
   listener: TrackerListener,
   onTick: () => Promise<void>,
-): Runtime {
+): TrackerContext {
   const {services, database} = dependencies;
   const log = createLogBuffer(database, services.clock);
-  const runtime: Runtime = {
+  const context: TrackerContext = {
     ...dependencies,
     listener,
     log,
     onTick,
-    location: createLocationController(services, () => publishState(runtime)),
+    location: createLocationController(services, () => publishState(context)),
     notifier: createNotifier(dependencies),
     positions: createPositionFeed(listener),
     store: createOperationStore(dependencies, log),
@@ -60,15 +60,15 @@ function createRuntime(
     permissions: null,
     remindedIdleSince: null,
   };
-  return runtime;
+  return context;
 }
 
-function watchPosition(runtime: Runtime): () => void {
-  runtime.positions.addSubscriber();
-  updateLocationRequest(runtime);
+function watchPosition(context: TrackerContext): () => void {
+  context.positions.addSubscriber();
+  updateLocationRequest(context);
   return once(() => {
-    runtime.positions.removeSubscriber();
-    updateLocationRequest(runtime);
+    context.positions.removeSubscriber();
+    updateLocationRequest(context);
   });
 }
 
@@ -80,13 +80,16 @@ export function createTracker(
   const {clock, locationSource, permissionService} = dependencies.services;
   const queue = new Mutex();
   const permissionStopwatch = createStopwatch(clock);
-  const runtime = createRuntime(dependencies, listener, onTick);
+  const context = createContext(dependencies, listener, onTick);
 
   function enqueue<Arguments extends unknown[], Result>(
-    task: (runtime: Runtime, ...args: Arguments) => Result | Promise<Result>,
+    task: (
+      context: TrackerContext,
+      ...args: Arguments
+    ) => Result | Promise<Result>,
     ...args: Arguments
   ): Promise<Result> {
-    return queue.runExclusive(() => task(runtime, ...args));
+    return queue.runExclusive(() => task(context, ...args));
   }
 
   async function refreshPermissions() {
@@ -132,9 +135,9 @@ export function createTracker(
     setPaused: isPaused => enqueue(setPaused, isPaused),
     resolveFinding: (findingKey, isApplied) =>
       enqueue(resolveActiveFinding, findingKey, isApplied),
-    watchPosition: () => watchPosition(runtime),
+    watchPosition: () => watchPosition(context),
     readLog: limit => enqueue(({log}) => log.readEntries(limit)),
     clearLog: () => enqueue(({log}) => log.deleteEntries()),
-    testFeedback: () => testFeedback(runtime),
+    testFeedback: () => testFeedback(context),
   };
 }

@@ -7,56 +7,59 @@ import {publishState} from './publishState';
 import {resolveFinding} from './record/findingEdits';
 import {closePause, openPause} from './record/lifecycleEdits';
 import {addLoad, removeLastLoad} from './record/loadEdits';
-import type {Runtime} from './runtime';
+import type {TrackerContext} from './trackerContext';
 
 async function editActiveRecord(
-  runtime: Runtime,
-  edit: (record: OperationRecord, now: number) => OperationRecord,
+  context: TrackerContext,
+  edit: (record: OperationRecord, nowMs: number) => OperationRecord,
 ) {
-  const active = runtime.store.requireActive();
-  const record = edit(active.record, runtime.services.clock.now());
-  await runtime.store.commit({...active, record});
-  announceCountChange(runtime, active.record.operation);
-  publishState(runtime);
+  const active = context.store.requireActive();
+  const record = edit(active.record, context.services.clock.now());
+  await context.store.commit({...active, record});
+  announceCountChange(context, active.record.operation);
+  publishState(context);
 }
 
-export function addActiveLoad(runtime: Runtime): Promise<void> {
-  return editActiveRecord(runtime, (record, now) =>
-    addLoad(record, now, {cause: 'added_load', createdAt: now}),
+export function addActiveLoad(context: TrackerContext): Promise<void> {
+  return editActiveRecord(context, (record, nowMs) =>
+    addLoad(record, nowMs, {cause: 'added_load', createdAt: nowMs}),
   );
 }
 
-export function undoLastLoad(runtime: Runtime): Promise<void> {
-  return editActiveRecord(runtime, (record, now) =>
-    removeLastLoad(record, {cause: 'undo', createdAt: now}),
+export function undoLastLoad(context: TrackerContext): Promise<void> {
+  return editActiveRecord(context, (record, nowMs) =>
+    removeLastLoad(record, {cause: 'undo', createdAt: nowMs}),
   );
 }
 
 export function resolveActiveFinding(
-  runtime: Runtime,
+  context: TrackerContext,
   findingKey: string,
   isApplied: boolean,
 ): Promise<void> {
-  return editActiveRecord(runtime, (record, now) =>
-    resolveFinding(record, findingKey, isApplied, now),
+  return editActiveRecord(context, (record, nowMs) =>
+    resolveFinding(record, findingKey, isApplied, nowMs),
   );
 }
 
 export async function setPaused(
-  runtime: Runtime,
+  context: TrackerContext,
   isPaused: boolean,
 ): Promise<void> {
-  await editActiveRecord(runtime, isPaused ? openPause : closePause);
-  runtime.notifier.update('reminder', null);
+  await editActiveRecord(context, isPaused ? openPause : closePause);
+  context.notifier.update('reminder', null);
 }
 
-export async function changeZone(runtime: Runtime, zone: Zone): Promise<void> {
-  const {store, services} = runtime;
+export async function changeZone(
+  context: TrackerContext,
+  zone: Zone,
+): Promise<void> {
+  const {store, services} = context;
   const active = store.requireActive();
   if (!isEqual(zone, active.zone)) {
     await store.commit(
       replaceZone(active, zoneSchema.parse(zone), services.clock.now()),
     );
-    publishState(runtime);
+    publishState(context);
   }
 }

@@ -6,13 +6,16 @@ import {getTargetLoadCount} from '../models/operationFigures';
 import {isPaused, type OperationRecord} from '../models/operationRecord';
 import type {ZoneEvent} from '../models/zoneEvent';
 import {getFixedText, getLoadText, getTimedText} from './notificationTexts';
-import type {Runtime} from './runtime';
+import type {TrackerContext} from './trackerContext';
 
 const IDLE_REMINDER_DELAY_MS = 2 * millisecondsInHour;
 
-function formatDeviceTime(runtime: Runtime, timestampMs: number): string {
-  const utcOffsetMin = runtime.services.clock.getUtcOffsetMin(timestampMs);
-  return runtime.getLocalization().formatTime(timestampMs, utcOffsetMin);
+function formatDeviceTime(
+  context: TrackerContext,
+  timestampMs: number,
+): string {
+  const utcOffsetMin = context.services.clock.getUtcOffsetMin(timestampMs);
+  return context.getLocalization().formatTime(timestampMs, utcOffsetMin);
 }
 
 function isTargetReached(operation: Operation): boolean {
@@ -21,41 +24,41 @@ function isTargetReached(operation: Operation): boolean {
 
 /** Signals a target that was just reached; any other new count ends a reminder. */
 export function announceCountChange(
-  runtime: Runtime,
+  context: TrackerContext,
   previous: Operation,
 ): void {
-  const {operation} = runtime.store.requireActive().record;
+  const {operation} = context.store.requireActive().record;
   if (isTargetReached(operation) && !isTargetReached(previous)) {
-    const {t} = runtime.getLocalization();
-    runtime.notifier.show(
+    const {t} = context.getLocalization();
+    context.notifier.show(
       'reminder',
       getFixedText('reminder.targetReached', t),
     );
   } else if (operation.finalCount !== previous.finalCount) {
-    runtime.notifier.update('reminder', null);
+    context.notifier.update('reminder', null);
   }
 }
 
 /** `previous` is the operation before `event`. No service is awaited. */
 export function announceZoneEvent(
-  runtime: Runtime,
+  context: TrackerContext,
   event: ZoneEvent,
   previous: Operation,
 ): void {
   const {
     notifier,
     services: {feedbackPlayer},
-  } = runtime;
-  const {record} = runtime.store.requireActive();
-  const {t} = runtime.getLocalization();
-  const time = formatDeviceTime(runtime, event.at);
+  } = context;
+  const {record} = context.store.requireActive();
+  const {t} = context.getLocalization();
+  const time = formatDeviceTime(context, event.at);
   const isLoad = record.operation.finalCount > previous.finalCount;
 
   feedbackPlayer.playTone(isLoad ? 'loud' : 'subtle').catch(noop);
   if (isLoad) {
     feedbackPlayer.vibrate().catch(noop);
     notifier.show('load', getLoadText(record.operation, time, t));
-    announceCountChange(runtime, previous);
+    announceCountChange(context, previous);
   } else if (event.counted) {
     notifier.show('load', getTimedText('movedLoad', time, t));
   } else if (event.type === 'enter' && isPaused(record)) {
@@ -77,26 +80,26 @@ function getLastActivityAt({
 }
 
 /** Reminds once per idle period. */
-export function remindIfIdle(runtime: Runtime): void {
-  const idleSince = getLastActivityAt(runtime.store.requireActive().record);
-  const idleMs = runtime.services.clock.now() - idleSince;
+export function remindIfIdle(context: TrackerContext): void {
+  const idleSince = getLastActivityAt(context.store.requireActive().record);
+  const idleMs = context.services.clock.now() - idleSince;
   if (
     idleMs >= IDLE_REMINDER_DELAY_MS &&
-    idleSince !== runtime.remindedIdleSince
+    idleSince !== context.remindedIdleSince
   ) {
-    runtime.remindedIdleSince = idleSince;
-    const {t} = runtime.getLocalization();
-    runtime.notifier.show('reminder', getFixedText('reminder.idle', t));
+    context.remindedIdleSince = idleSince;
+    const {t} = context.getLocalization();
+    context.notifier.show('reminder', getFixedText('reminder.idle', t));
   }
 }
 
-export async function testFeedback(runtime: Runtime): Promise<void> {
-  const {feedbackPlayer, clock} = runtime.services;
-  const time = formatDeviceTime(runtime, clock.now());
-  const text = getTimedText('test', time, runtime.getLocalization().t);
+export async function testFeedback(context: TrackerContext): Promise<void> {
+  const {feedbackPlayer, clock} = context.services;
+  const time = formatDeviceTime(context, clock.now());
+  const text = getTimedText('test', time, context.getLocalization().t);
   await Promise.all([
     feedbackPlayer.playTone('loud'),
     feedbackPlayer.vibrate(),
-    runtime.notifier.showAndWait('load', text),
+    context.notifier.showAndWait('load', text),
   ]);
 }

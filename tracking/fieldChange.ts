@@ -73,8 +73,8 @@ export function handOverToNextField(
   nextRecord: OperationRecord,
   loadOnBoard: FieldChange['loadOnBoard'],
 ): Handover {
-  const now = nextRecord.operation.startedAt;
-  const origin = {cause: 'field_change', createdAt: now} as const;
+  const nowMs = nextRecord.operation.startedAt;
+  const origin = {cause: 'field_change', createdAt: nowMs} as const;
   const next = {
     ...ended,
     record: nextRecord,
@@ -92,7 +92,7 @@ export function handOverToNextField(
   const isCounted = isLoadOnBoardCounted(ended);
   if (loadOnBoard === 'finished_field' && !isCounted) {
     return {
-      finishedRecord: addLoad(ended.record, now, origin),
+      finishedRecord: addLoad(ended.record, nowMs, origin),
       next: {...next, hasPendingRemoval: true},
     };
   }

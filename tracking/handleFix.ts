@@ -3,7 +3,7 @@ import type {ActiveOperation} from './activeOperation';
 import {applyFix} from './applyFix';
 import {announceZoneEvent} from './feedback';
 import {publishState} from './publishState';
-import {getBlocker, type Runtime} from './runtime';
+import {getBlocker, type TrackerContext} from './trackerContext';
 
 /** The fix totals are left out: they change with every fix. */
 function hasVisibleChange(previous: ActiveOperation, next: ActiveOperation) {
@@ -15,8 +15,12 @@ function hasVisibleChange(previous: ActiveOperation, next: ActiveOperation) {
   );
 }
 
-async function countFix(runtime: Runtime, previous: ActiveOperation, fix: Fix) {
-  const {store, log, positions, watchdog, services} = runtime;
+async function countFix(
+  context: TrackerContext,
+  previous: ActiveOperation,
+  fix: Fix,
+) {
+  const {store, log, positions, watchdog, services} = context;
   const hadTimedOut = watchdog.hasTimedOut();
   watchdog.reset();
 
@@ -32,18 +36,21 @@ async function countFix(runtime: Runtime, previous: ActiveOperation, fix: Fix) {
   }
   if (event) {
     await store.flush();
-    runtime.flushStopwatch.reset();
-    announceZoneEvent(runtime, event, previous.record.operation);
+    context.flushStopwatch.reset();
+    announceZoneEvent(context, event, previous.record.operation);
   }
   if (hadTimedOut || hasVisibleChange(previous, active)) {
-    publishState(runtime);
+    publishState(context);
   }
 }
 
-export async function handleFix(runtime: Runtime, fix: Fix): Promise<void> {
-  const active = runtime.store.getActive();
-  if (active && !getBlocker(runtime)) {
-    await countFix(runtime, active, fix);
+export async function handleFix(
+  context: TrackerContext,
+  fix: Fix,
+): Promise<void> {
+  const active = context.store.getActive();
+  if (active && !getBlocker(context)) {
+    await countFix(context, active, fix);
   }
-  runtime.positions.setFix(fix);
+  context.positions.setFix(fix);
 }

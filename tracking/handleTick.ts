@@ -3,7 +3,7 @@ import {remindIfIdle} from './feedback';
 import {getFixedText} from './notificationTexts';
 import {publishState} from './publishState';
 import {patchOperation} from './record/recomputeRecord';
-import {getBlocker, type Runtime} from './runtime';
+import {getBlocker, type TrackerContext} from './trackerContext';
 
 const TICK_INTERVAL_MS = 5_000;
 const FLUSH_INTERVAL_MS = 30_000;
@@ -11,31 +11,31 @@ const HEARTBEAT_INTERVAL_MS = millisecondsInMinute;
 const STOPPED_WARNING_DELAY_MS = 5 * millisecondsInMinute;
 
 /** The system shows the warning only if this process dies and stops postponing it. */
-function postponeStoppedWarning(runtime: Runtime) {
-  const text = getFixedText('countingStopped', runtime.getLocalization().t);
-  runtime.notifier.reschedule(
+function postponeStoppedWarning(context: TrackerContext) {
+  const text = getFixedText('countingStopped', context.getLocalization().t);
+  context.notifier.reschedule(
     'countingStopped',
     text,
     STOPPED_WARNING_DELAY_MS,
   );
 }
 
-export function startTicks(runtime: Runtime): void {
-  runtime.watchdog.reset();
-  runtime.flushStopwatch.reset();
-  runtime.heartbeatStopwatch.reset();
-  runtime.services.backgroundTimer.start(TICK_INTERVAL_MS, runtime.onTick);
-  postponeStoppedWarning(runtime);
+export function startTicks(context: TrackerContext): void {
+  context.watchdog.reset();
+  context.flushStopwatch.reset();
+  context.heartbeatStopwatch.reset();
+  context.services.backgroundTimer.start(TICK_INTERVAL_MS, context.onTick);
+  postponeStoppedWarning(context);
 }
 
-export function stopTicks({services, notifier}: Runtime): void {
+export function stopTicks({services, notifier}: TrackerContext): void {
   services.backgroundTimer.stop();
   notifier.cancel('countingStopped');
   notifier.cancel('reminder');
 }
 
-async function checkWatchdog(runtime: Runtime) {
-  const {store, location, log, watchdog} = runtime;
+async function checkWatchdog(context: TrackerContext) {
+  const {store, location, log, watchdog} = context;
   if (!watchdog.pollTimeout()) {
     // Retries a start or profile change that failed.
     location.synchronize();
@@ -50,31 +50,31 @@ async function checkWatchdog(runtime: Runtime) {
   });
   log.appendRestart(active);
   await store.flush();
-  publishState(runtime);
+  publishState(context);
 }
 
-async function flushIfDue(runtime: Runtime) {
-  const {store, flushStopwatch} = runtime;
+async function flushIfDue(context: TrackerContext) {
+  const {store, flushStopwatch} = context;
   const hadFailure = store.hasFailure();
   if (flushStopwatch.pollInterval(FLUSH_INTERVAL_MS) || hadFailure) {
     await store.flush();
   }
   if (store.hasFailure() !== hadFailure) {
-    publishState(runtime);
+    publishState(context);
   }
 }
 
-export async function handleTick(runtime: Runtime): Promise<void> {
-  if (!runtime.store.getActive()) {
+export async function handleTick(context: TrackerContext): Promise<void> {
+  if (!context.store.getActive()) {
     return;
   }
-  if (runtime.heartbeatStopwatch.pollInterval(HEARTBEAT_INTERVAL_MS)) {
-    runtime.notifier.renew('status');
-    postponeStoppedWarning(runtime);
-    remindIfIdle(runtime);
+  if (context.heartbeatStopwatch.pollInterval(HEARTBEAT_INTERVAL_MS)) {
+    context.notifier.renew('status');
+    postponeStoppedWarning(context);
+    remindIfIdle(context);
   }
-  if (!getBlocker(runtime)) {
-    await checkWatchdog(runtime);
+  if (!getBlocker(context)) {
+    await checkWatchdog(context);
   }
-  await flushIfDue(runtime);
+  await flushIfDue(context);
 }

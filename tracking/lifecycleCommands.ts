@@ -11,64 +11,66 @@ import {getNextSetup, handOverToNextField} from './fieldChange';
 import {startTicks, stopTicks} from './handleTick';
 import {publishState} from './publishState';
 import {closePause, openPause, reopenRecord} from './record/lifecycleEdits';
-import {getBlocker, type Runtime} from './runtime';
 import {createRecord, readEndedRecord} from './storedRecords';
+import {getBlocker, type TrackerContext} from './trackerContext';
 import type {FieldChange} from './trackerTypes';
 
 /** A longer time between End and "Continue counting" is a break, such as a night. */
 const MAX_ACCIDENTAL_END_MS = 2 * millisecondsInHour;
 
-export async function resumeStoredOperation(runtime: Runtime): Promise<void> {
-  if (runtime.isInitialized) {
+export async function resumeStoredOperation(
+  context: TrackerContext,
+): Promise<void> {
+  if (context.isInitialized) {
     return;
   }
-  await runtime.log.initialize();
-  await runtime.store.initialize();
-  runtime.isInitialized = true;
-  if (runtime.store.getActive()) {
-    startTicks(runtime);
+  await context.log.initialize();
+  await context.store.initialize();
+  context.isInitialized = true;
+  if (context.store.getActive()) {
+    startTicks(context);
   } else {
-    stopTicks(runtime);
+    stopTicks(context);
   }
-  publishState(runtime);
+  publishState(context);
 }
 
-function assertCanStart(runtime: Runtime) {
-  const activeId = runtime.store.getActive()?.record.operation.id;
+function assertCanStart(context: TrackerContext) {
+  const activeId = context.store.getActive()?.record.operation.id;
   if (activeId) {
     throw new Error(`activeOperationId must be null, received ${activeId}`);
   }
-  const blocker = getBlocker(runtime);
+  const blocker = getBlocker(context);
   if (blocker) {
     throw new Error(`Location access must be "always", received ${blocker}`);
   }
 }
 
-function publishLifecycleChange(runtime: Runtime) {
-  publishState(runtime);
-  runtime.listener.onRecordsChange();
+function publishLifecycleChange(context: TrackerContext) {
+  publishState(context);
+  context.listener.onRecordsChange();
 }
 
-async function startCounting(runtime: Runtime, active: ActiveOperation) {
-  await runtime.store.commit(active);
-  runtime.log.resetDistanceFilter();
-  startTicks(runtime);
-  publishLifecycleChange(runtime);
+async function startCounting(context: TrackerContext, active: ActiveOperation) {
+  await context.store.commit(active);
+  context.log.resetDistanceFilter();
+  startTicks(context);
+  publishLifecycleChange(context);
 }
 
 export async function startOperation(
-  runtime: Runtime,
+  context: TrackerContext,
   setup: OperationSetup,
 ): Promise<string> {
-  assertCanStart(runtime);
-  const {clock} = runtime.services;
+  assertCanStart(context);
+  const {clock} = context.services;
   const startedAt = clock.now();
-  const record = await createRecord(runtime.database, clock, {
+  const record = await createRecord(context.database, clock, {
     ...setup,
     startedAt,
   });
   await startCounting(
-    runtime,
+    context,
     activateRecord(record, {
       lastFixAt: startedAt,
       lastCountAt: null,
@@ -79,52 +81,52 @@ export async function startOperation(
 }
 
 export async function continueOperation(
-  runtime: Runtime,
+  context: TrackerContext,
   operationId: string,
 ): Promise<void> {
-  assertCanStart(runtime);
-  const {database, services} = runtime;
+  assertCanStart(context);
+  const {database, services} = context;
   const endedRecord = await readEndedRecord(database, operationId);
   const [latestOperation] = await listRecentOperations(database, 1);
   const state = await readTrackerState(database);
-  const now = services.clock.now();
-  const endedAt = endedRecord.operation.endedAt ?? now;
-  const wasAccidental =
+  const nowMs = services.clock.now();
+  const endedAt = endedRecord.operation.endedAt ?? nowMs;
+  const isAccidentalEnd =
     latestOperation?.id === operationId &&
-    now - endedAt < MAX_ACCIDENTAL_END_MS;
+    nowMs - endedAt < MAX_ACCIDENTAL_END_MS;
   // Otherwise the time since the end would be billed as working time.
-  const record = wasAccidental
+  const record = isAccidentalEnd
     ? endedRecord
-    : closePause(openPause(endedRecord, endedAt), now);
+    : closePause(openPause(endedRecord, endedAt), nowMs);
   await startCounting(
-    runtime,
+    context,
     activateRecord(reopenRecord(record), {...state, lastFixAt: endedAt}),
   );
 }
 
-export async function endOperation(runtime: Runtime): Promise<string> {
-  const {store, services} = runtime;
+export async function endOperation(context: TrackerContext): Promise<string> {
+  const {store, services} = context;
   const ended = endActiveOperation(store.requireActive(), services.clock.now());
   await store.commit(ended);
-  stopTicks(runtime);
-  publishLifecycleChange(runtime);
+  stopTicks(context);
+  publishLifecycleChange(context);
   return ended.record.operation.id;
 }
 
 export async function changeField(
-  runtime: Runtime,
+  context: TrackerContext,
   change: FieldChange,
 ): Promise<string> {
   const {
     store,
     database,
     services: {clock},
-  } = runtime;
-  const now = clock.now();
-  const ended = endActiveOperation(store.requireActive(), now);
+  } = context;
+  const nowMs = clock.now();
+  const ended = endActiveOperation(store.requireActive(), nowMs);
   const nextRecord = await createRecord(database, clock, {
     ...getNextSetup(ended, change),
-    startedAt: now,
+    startedAt: nowMs,
   });
   const {finishedRecord, next} = handOverToNextField(
     ended,
@@ -132,7 +134,7 @@ export async function changeField(
     change.loadOnBoard,
   );
   await store.commit(next, finishedRecord);
-  runtime.notifier.update('reminder', null);
-  publishLifecycleChange(runtime);
+  context.notifier.update('reminder', null);
+  publishLifecycleChange(context);
   return finishedRecord.operation.id;
 }

@@ -74,15 +74,15 @@ export function saveReview(
 ): Promise<void> {
   return editEndedRecord(context, operationId, record => {
     const {operation} = record;
-    const now = context.clock.now();
+    const nowMs = context.clock.now();
     const correctedRecord = setLoadCount(record, finalCount, {
       cause: 'count_edit',
-      createdAt: now,
+      createdAt: nowMs,
       note: finalCount === operation.finalCount ? null : parseReason(reason),
     });
     return patchOperation(correctedRecord, {
       endedAt: endedAt ?? operation.endedAt,
-      savedAt: operation.savedAt ?? now,
+      savedAt: operation.savedAt ?? nowMs,
     });
   });
 }
@@ -112,7 +112,7 @@ export function createManualOperation(
   }: OperationChanges & {loadCount: number},
 ): Promise<string> {
   return database.runTransaction(async transaction => {
-    const now = clock.now();
+    const nowMs = clock.now();
     const emptyRecord = await createRecord(transaction, clock, {
       ...details,
       zone: null,
@@ -122,14 +122,14 @@ export function createManualOperation(
         status: 'ended',
         endedAt,
         price,
-        savedAt: now,
+        savedAt: nowMs,
       }),
       loadCount,
-      {cause: 'manual_entry', createdAt: now},
+      {cause: 'manual_entry', createdAt: nowMs},
     );
     await saveOperationRecord(
       transaction,
-      recomputeRecord(record, now, localization.t),
+      recomputeRecord(record, nowMs, localization.t),
     );
     return record.operation.id;
   });

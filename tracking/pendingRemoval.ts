@@ -29,7 +29,7 @@ function markVisitHandedOver(state: VisitState): VisitState {
 export function settlePendingRemoval(
   active: ActiveOperation,
   event: ZoneEvent | null,
-  now: number,
+  nowMs: number,
 ): ActiveOperation {
   if (!active.hasPendingRemoval) {
     return active;
@@ -38,7 +38,7 @@ export function settlePendingRemoval(
   if (event?.counted) {
     return {
       ...active,
-      record: removeMovedLoad(record, event, now),
+      record: removeMovedLoad(record, event, nowMs),
       hasPendingRemoval: false,
     };
   }

@@ -3,14 +3,14 @@ import {
   getLocationWarningText,
   getStatusText,
 } from './notificationTexts';
-import {getBlocker, type Runtime} from './runtime';
+import {getBlocker, type TrackerContext} from './trackerContext';
 import type {LiveOperation} from './trackerTypes';
 
 function getLiveOperation({
   store,
   location,
   watchdog,
-}: Runtime): LiveOperation | null {
+}: TrackerContext): LiveOperation | null {
   const active = store.getActive();
   return (
     active && {
@@ -25,9 +25,9 @@ function getLiveOperation({
 }
 
 /** Location is on only for an active operation or a screen that watches. */
-export function updateLocationRequest(runtime: Runtime): void {
-  const {store, positions, location, permissions} = runtime;
-  if (!runtime.isInitialized) {
+export function updateLocationRequest(context: TrackerContext): void {
+  const {store, positions, location, permissions} = context;
+  if (!context.isInitialized) {
     return;
   }
   const active = store.getActive();
@@ -41,17 +41,20 @@ export function updateLocationRequest(runtime: Runtime): void {
           isPersistent: active !== null,
           serviceNotification: getFixedText(
             'service',
-            runtime.getLocalization().t,
+            context.getLocalization().t,
           ),
         }
       : null,
   );
 }
 
-function updateNotifications(runtime: Runtime, live: LiveOperation | null) {
-  const {notifier} = runtime;
-  const {t} = runtime.getLocalization();
-  const blocker = getBlocker(runtime);
+function updateNotifications(
+  context: TrackerContext,
+  live: LiveOperation | null,
+) {
+  const {notifier} = context;
+  const {t} = context.getLocalization();
+  const blocker = getBlocker(context);
   const isSuspended =
     live !== null && (blocker !== null || live.hasLocationFailure);
   notifier.update('status', live && getStatusText(live.record, isSuspended, t));
@@ -66,10 +69,10 @@ function updateNotifications(runtime: Runtime, live: LiveOperation | null) {
 }
 
 /** Passes the current state to the location source, notifications and listener. */
-export function publishState(runtime: Runtime): void {
-  const live = getLiveOperation(runtime);
-  updateLocationRequest(runtime);
-  updateNotifications(runtime, live);
-  runtime.listener.onOperationChange(live);
-  runtime.positions.setZone(live?.zone ?? null);
+export function publishState(context: TrackerContext): void {
+  const live = getLiveOperation(context);
+  updateLocationRequest(context);
+  updateNotifications(context, live);
+  context.listener.onOperationChange(live);
+  context.positions.setZone(live?.zone ?? null);
 }

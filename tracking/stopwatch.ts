@@ -15,9 +15,9 @@ export function createStopwatch(clock: Clock) {
   let elapsedMs = 0;
 
   function getElapsedMs(): number {
-    const now = clock.now();
-    elapsedMs += clamp(now - lastReadAt, 0, MAX_STEP_MS);
-    lastReadAt = now;
+    const nowMs = clock.now();
+    elapsedMs += clamp(nowMs - lastReadAt, 0, MAX_STEP_MS);
+    lastReadAt = nowMs;
     return elapsedMs;
   }
 

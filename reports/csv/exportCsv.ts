@@ -62,9 +62,9 @@ export function exportGpsLogCsv(
   entries: GpsLogEntry[],
 ): Promise<ExportFile> {
   const {clock} = context.services;
-  const now = clock.now();
+  const nowMs = clock.now();
   const title = context.localization.t('csv.fileName.gpsLog');
-  const localDate = getLocalDate(now, clock.getUtcOffsetMin(now));
+  const localDate = getLocalDate(nowMs, clock.getUtcOffsetMin(nowMs));
   const fixes = entries.filter(entry => entry.type === 'fix').reverse();
   return writeCsvFile(context, {
     path: createExportPath([title, localDate], 'csv'),

@@ -75,8 +75,8 @@ export async function exportStatementPdf(
     settings,
     localization,
   } = context;
-  const now = clock.now();
-  const issueDate = getLocalDate(now, clock.getUtcOffsetMin(now));
+  const nowMs = clock.now();
+  const issueDate = getLocalDate(nowMs, clock.getUtcOffsetMin(nowMs));
   return writePdf(
     context,
     createStatementDocument({...statement, issueDate}, settings, localization),

@@ -9,9 +9,9 @@ function storeDecision(
   record: OperationRecord,
   finding: Finding,
   isApplied: boolean,
-  now: number,
+  nowMs: number,
 ): OperationRecord {
-  const revokedAt = isApplied ? null : now;
+  const revokedAt = isApplied ? null : nowMs;
   const correction = record.corrections.find(
     ({findingKey}) => findingKey === finding.findingKey,
   );
@@ -28,7 +28,7 @@ function storeDecision(
       'findingKey',
       'evidence',
     ]),
-    createdAt: now,
+    createdAt: nowMs,
     revokedAt,
   });
 }
@@ -37,7 +37,7 @@ export function resolveFinding(
   record: OperationRecord,
   findingKey: string,
   isApplied: boolean,
-  now: number,
+  nowMs: number,
 ): OperationRecord {
   const finding = reviewLoads(record).find(
     candidate => candidate.findingKey === findingKey,
@@ -45,17 +45,17 @@ export function resolveFinding(
   if (!finding) {
     throw new Error(`findingKey must name a finding, received ${findingKey}`);
   }
-  return storeDecision(record, finding, isApplied, now);
+  return storeDecision(record, finding, isApplied, nowMs);
 }
 
 export function applyCertainFindings(
   record: OperationRecord,
-  now: number,
+  nowMs: number,
 ): OperationRecord {
   return reviewLoads(record)
     .filter(finding => finding.isCertain && finding.status === 'open')
     .reduce(
-      (result, finding) => storeDecision(result, finding, true, now),
+      (result, finding) => storeDecision(result, finding, true, nowMs),
       record,
     );
 }

@@ -8,7 +8,7 @@ import {patchOperation} from './recomputeRecord';
 
 export function openPause(
   record: OperationRecord,
-  now: number,
+  nowMs: number,
 ): OperationRecord {
   if (isPaused(record)) {
     return record;
@@ -16,7 +16,7 @@ export function openPause(
   const pause = {
     id: createId(),
     operationId: record.operation.id,
-    startedAt: now,
+    startedAt: nowMs,
     endedAt: null,
   };
   return {...record, pauses: [...record.pauses, pause]};
@@ -24,13 +24,13 @@ export function openPause(
 
 export function closePause(
   record: OperationRecord,
-  now: number,
+  nowMs: number,
 ): OperationRecord {
   return {
     ...record,
     pauses: record.pauses.map(pause =>
       pause.endedAt === null
-        ? {...pause, endedAt: Math.max(now, pause.startedAt)}
+        ? {...pause, endedAt: Math.max(nowMs, pause.startedAt)}
         : pause,
     ),
   };
@@ -38,13 +38,13 @@ export function closePause(
 
 export function endRecord(
   record: OperationRecord,
-  now: number,
+  nowMs: number,
 ): OperationRecord {
-  const endedRecord = patchOperation(closePause(record, now), {
+  const endedRecord = patchOperation(closePause(record, nowMs), {
     status: 'ended',
-    endedAt: Math.max(now, record.operation.startedAt),
+    endedAt: Math.max(nowMs, record.operation.startedAt),
   });
-  return applyCertainFindings(retargetRemoval(endedRecord), now);
+  return applyCertainFindings(retargetRemoval(endedRecord), nowMs);
 }
 
 export function reopenRecord(record: OperationRecord): OperationRecord {

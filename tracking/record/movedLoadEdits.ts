@@ -12,14 +12,14 @@ import {appendCorrection, removeLoad, replaceCorrection} from './loadEdits';
 export function removeMovedLoad(
   record: OperationRecord,
   event: ZoneEvent,
-  now: number,
+  nowMs: number,
 ): OperationRecord {
   return appendCorrection(record, {
     type: 'remove',
     cause: 'field_change',
     zoneEventId: event.id,
     loadAt: event.at,
-    createdAt: now,
+    createdAt: nowMs,
   });
 }
 
@@ -29,13 +29,13 @@ export function removeMovedLoad(
  */
 export function revokeReviewedLoad(
   record: OperationRecord,
-  now: number,
+  nowMs: number,
 ): OperationRecord {
   const load = listLoads(record.events, record.corrections).find(
     ({correction}) => correction?.findingKey,
   );
   return load
-    ? removeLoad(record, load, {cause: 'field_change', createdAt: now})
+    ? removeLoad(record, load, {cause: 'field_change', createdAt: nowMs})
     : record;
 }
 

@@ -13,8 +13,8 @@ export function patchOperation(
 }
 
 /** Increases even if the clock was set back, since a restore keeps the newer copy. */
-export function getNextUpdatedAt(operation: Operation, now: number): number {
-  return Math.max(now, operation.updatedAt + 1);
+export function getNextUpdatedAt(operation: Operation, nowMs: number): number {
+  return Math.max(nowMs, operation.updatedAt + 1);
 }
 
 function getPausedDurationMs({operation, pauses}: OperationRecord): number {
@@ -31,7 +31,7 @@ function getPausedDurationMs({operation, pauses}: OperationRecord): number {
 /** Derives the operation's totals from its child rows. It follows every edit. */
 export function recomputeRecord(
   record: OperationRecord,
-  now: number,
+  nowMs: number,
   t: TFunction,
 ): OperationRecord {
   const {operation, events, corrections} = record;
@@ -40,6 +40,6 @@ export function recomputeRecord(
     finalCount: listLoads(events, corrections).length,
     correctionReason: summarizeCorrections(corrections, t) || null,
     pausedDurationMs: getPausedDurationMs(record),
-    updatedAt: getNextUpdatedAt(operation, now),
+    updatedAt: getNextUpdatedAt(operation, nowMs),
   });
 }

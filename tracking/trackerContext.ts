@@ -13,7 +13,7 @@ import type {TrackerDependencies, TrackerListener} from './trackerTypes';
 import type {Watchdog} from './watchdog';
 
 /** The parts of one tracker, which its commands and handlers share. */
-export interface Runtime extends TrackerDependencies {
+export interface TrackerContext extends TrackerDependencies {
   readonly listener: TrackerListener;
   readonly location: LocationController;
   readonly log: LogBuffer;
@@ -34,6 +34,8 @@ export interface Runtime extends TrackerDependencies {
   remindedIdleSince: number | null;
 }
 
-export function getBlocker({permissions}: Runtime): LocationBlocker | null {
+export function getBlocker({
+  permissions,
+}: TrackerContext): LocationBlocker | null {
   return permissions && getLocationBlocker(permissions);
 }
