@@ -1,4 +1,5 @@
-import {compact, maxBy} from 'es-toolkit/array';
+import {compact} from 'es-toolkit/array/compact';
+import {maxBy} from 'es-toolkit/array/maxBy';
 import type {Finding} from '../models/correction';
 import type {OperationRecord} from '../models/operationRecord';
 import type {TrackingGap} from '../models/visit';

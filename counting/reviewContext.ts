@@ -1,4 +1,4 @@
-import {medianBy} from 'es-toolkit/math';
+import {medianBy} from 'es-toolkit/math/medianBy';
 import type {OperationRecord, Pause} from '../models/operationRecord';
 import type {TrackingGap, Visit} from '../models/visit';
 import {listAdjacentPairs} from './adjacentPairs';

@@ -1,5 +1,6 @@
-import {compact, partition} from 'es-toolkit/array';
-import {isEqual} from 'es-toolkit/predicate';
+import {compact} from 'es-toolkit/array/compact';
+import {partition} from 'es-toolkit/array/partition';
+import {isEqual} from 'es-toolkit/predicate/isEqual';
 import type {Fix} from '../models/fix';
 import type {Operation} from '../models/operation';
 import type {OperationRecord} from '../models/operationRecord';
