@@ -28,6 +28,9 @@ import {TabNavigator} from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
+// The full-screen back swipe of iOS would cancel drags on the map and the slider.
+const SCREEN_OPTIONS = {headerShown: false, fullScreenGestureEnabled: false};
+
 export function RootNavigator() {
   const {hasCompletedOnboarding} = useSettings();
   const {background} = useColors();
@@ -37,7 +40,7 @@ export function RootNavigator() {
     <NavigationContainer
       theme={{...DefaultTheme, colors: {...DefaultTheme.colors, background}}}>
       <CountAnnouncer />
-      <Stack.Navigator screenOptions={{headerShown: false}}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {hasCompletedOnboarding ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -1,5 +1,5 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {AppText} from '../components/common/AppText';
 import {Icon} from '../components/common/Icon';
 import {
@@ -21,6 +21,9 @@ const TABS = [
   {name: 'Farms', icon: Warehouse, labelKey: 'farms.title'},
   {name: 'Diagnostics', icon: Activity, labelKey: 'diagnostics.title'},
 ] as const;
+
+/** iOS has no accessibility trait for a tab. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({state, navigation, insets}: BottomTabBarProps) {
   const {t} = useLocalization();
@@ -48,7 +51,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
           return (
             <Touchable
               key={name}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(name)}
               style={styles.tab}>
@@ -76,7 +79,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
 
 const styles = StyleSheet.create({
   bar: {flexDirection: 'row', paddingHorizontal: 4, borderTopWidth: 1},
-  tab: {flex: 1, alignItems: 'center', gap: 2, paddingVertical: 7},
+  tab: {flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: 7},
   indicator: {
     width: 56,
     height: 30,

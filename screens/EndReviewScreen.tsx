@@ -141,7 +141,7 @@ function ReviewContent({
               variant="secondary"
               label={t('review.continueCounting')}
               onPress={() => continueOperation(operation.id)}
-              style={layout.fill}
+              style={layout.rowButton}
             />
           )}
           <Button
@@ -149,7 +149,7 @@ function ReviewContent({
             isBusy={isRunning}
             isDisabled={!form.isValid}
             onPress={() => runTask(saveOperation)}
-            style={layout.fill}
+            style={layout.rowButton}
           />
         </View>
       </ScreenFooter>

@@ -53,13 +53,13 @@ export function FarmDetailScreen({
                   icon={FileText}
                   label={t('statement.title')}
                   onPress={() => navigation.navigate('Statement', {farmId})}
-                  style={layout.fill}
+                  style={layout.rowButton}
                 />
                 <Button
                   icon={Plus}
                   label={t('farms.addField')}
                   onPress={() => navigation.navigate('FieldEdit', {farmId})}
-                  style={layout.fill}
+                  style={layout.rowButton}
                 />
               </View>
             </ScreenFooter>

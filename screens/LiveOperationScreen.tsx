@@ -49,7 +49,7 @@ export function LiveOperationScreen({
       <ScrollView
         alwaysBounceVertical={false}
         contentContainerStyle={[layout.screenContent, styles.content]}>
-        <CurvedBanner overlap={isCompact ? 48 : 68}>
+        <CurvedBanner overlap={isCompact ? 40 : 68}>
           <LiveCounter
             operation={operation}
             side={side}
@@ -72,5 +72,5 @@ export function LiveOperationScreen({
 }
 
 const styles = StyleSheet.create({
-  content: {gap: 10, paddingBottom: 10},
+  content: {gap: 10, paddingBottom: 4},
 });

@@ -127,7 +127,7 @@ function ManualOperationForm({
       <ScreenContent>
         <CountCard
           label={t('common.loads')}
-          description={t('common.enteredByHand')}
+          description={t('operationForm.manual.source')}
           text={countText}
           count={loadCount}
           errorMessage={error?.issues[0]?.message}

@@ -6,6 +6,7 @@ import {IconButton} from '../components/common/IconButton';
 import {Settings} from '../components/common/icons';
 import {QueryResult} from '../components/common/QueryResult';
 import {Screen, ScreenContent} from '../components/common/Screen';
+import {useIsCompact} from '../components/hooks/useIsCompact';
 import {useToday} from '../components/hooks/useNow';
 import {RepeatJobCard} from '../components/operate/RepeatJobCard';
 import {StartButton} from '../components/operate/StartButton';
@@ -72,6 +73,7 @@ export function OperateScreen() {
 function OperateContent({masterData}: {masterData: MasterData}) {
   const {t} = useLocalization();
   const navigation = useNavigation();
+  const isCompact = useIsCompact();
   const runWithLocation = useLocationGate();
   const {data: recentOperations = []} = useListRecentOperationsQuery();
   const [selectedId, setSelectedId] = useState<string>();
@@ -111,9 +113,11 @@ function OperateContent({masterData}: {masterData: MasterData}) {
         />
       </CurvedBanner>
       <StartButton onPress={() => runWithLocation(openSetup)} />
-      <AppText variant="caption" color="textMuted" isCentered>
-        {t('operate.startHint')}
-      </AppText>
+      {!(isCompact && repeatableOperation) && (
+        <AppText variant="caption" color="textMuted" isCentered>
+          {t('operate.startHint')}
+        </AppText>
+      )}
       {uncheckedOperation && (
         <UncheckedOperationCard operation={uncheckedOperation} />
       )}

@@ -9,11 +9,17 @@ interface AppTextProps extends TextProps {
   isCentered?: boolean;
 }
 
+/** Prevents a line break between a number and the word that follows it. */
+function bindNumbersToUnits(text: string): string {
+  return text.replace(/(\d) (?=[a-z])/gi, '$1\u00a0');
+}
+
 export function AppText({
   variant = 'body',
   color = 'text',
   isCentered = false,
   style,
+  children,
   ...textProps
 }: AppTextProps) {
   const colors = useColors();
@@ -27,8 +33,9 @@ export function AppText({
         {color: colors[color]},
         style,
       ]}
-      {...textProps}
-    />
+      {...textProps}>
+      {typeof children === 'string' ? bindNumbersToUnits(children) : children}
+    </Text>
   );
 }
 

@@ -12,6 +12,7 @@ export function ProgressBar({ratio, accessibilityLabel}: ProgressBarProps) {
   const percentage = Math.round(ratio * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={accessibilityLabel}
       aria-valuemin={0}

@@ -38,7 +38,7 @@ export function QueryResult<Data>({query, children}: QueryResultProps<Data>) {
   if (query.data === undefined) {
     return (
       <ActivityIndicator
-        aria-label={t('common.loading')}
+        accessibilityLabel={t('common.loading')}
         size="large"
         color={primary}
         style={styles.spinner}

@@ -6,7 +6,7 @@ import {Card} from './Card';
 /** Above this many characters in all values, the figures are set smaller. */
 const MAX_LARGE_FIGURES_LENGTH = 18;
 
-export interface Statistic {
+interface Statistic {
   label: string;
   value: string;
 }
@@ -18,45 +18,40 @@ export function StatisticsCard({statistics}: {statistics: Statistic[]}) {
     valuesLength > MAX_LARGE_FIGURES_LENGTH ? 'figureSmall' : 'figure';
   return (
     <Card style={styles.card}>
-      {statistics.map(({label, value}, index) => (
-        <View
-          key={label}
-          accessible
-          aria-label={`${label}: ${value}`}
-          style={[
-            styles.cell,
-            index > 0 && styles.dividedCell,
-            {borderColor: border},
-          ]}>
-          <AppText variant={variant} isCentered>
-            {value}
-          </AppText>
-          <AppText
-            variant="caption"
-            color="textMuted"
-            isCentered
-            maxFontSizeMultiplier={1.5}>
-            {label}
-          </AppText>
-        </View>
-      ))}
+      <View style={styles.cells}>
+        {statistics.map(({label, value}) => (
+          <View
+            key={label}
+            accessible
+            aria-label={`${label}: ${value}`}
+            style={[styles.cell, {borderColor: border}]}>
+            <AppText variant={variant} isCentered>
+              {value}
+            </AppText>
+            <AppText variant="caption" color="textMuted" isCentered>
+              {label}
+            </AppText>
+          </View>
+        ))}
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
+  card: {paddingHorizontal: 4, paddingVertical: 12},
+  cells: {
     flexDirection: 'row',
-    paddingHorizontal: 4,
-    paddingVertical: 12,
-    gap: 0,
+    flexWrap: 'wrap',
+    rowGap: 12,
+    overflow: 'hidden',
   },
+  // The negative margin clips the divider of the first cell in each line.
   cell: {
     flexGrow: 1,
-    flexShrink: 1,
-    minWidth: 76,
     justifyContent: 'flex-end',
+    marginLeft: -1,
     paddingHorizontal: 6,
+    borderLeftWidth: 1,
   },
-  dividedCell: {borderLeftWidth: 1},
 });

@@ -10,8 +10,9 @@ export const layout = StyleSheet.create({
   fill: {flex: 1},
   fixed: {flexShrink: 0},
   row: {flexDirection: 'row', alignItems: 'center', gap: 12},
-  /** Its children have equal heights. */
-  buttonRow: {flexDirection: 'row', gap: 12},
+  /** Two `rowButton` children side by side, or stacked if their text needs it. */
+  buttonRow: {flexDirection: 'row', flexWrap: 'wrap', gap: 12},
+  rowButton: {flexGrow: 1, flexShrink: 1, minWidth: '47%'},
   wrappingRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -5,13 +5,26 @@ const semiBold: TextStyle = {fontFamily: 'Barlow-SemiBold'};
 const display: TextStyle = {fontFamily: 'BarlowSemiCondensed-Bold'};
 const tabular: TextStyle = {fontVariant: ['tabular-nums']};
 
+// iOS centres text in its line only if lineHeight is at least 1.2 × fontSize.
 export const typography = StyleSheet.create({
-  counter: {...display, ...tabular, fontSize: 148, lineHeight: 148},
-  counterCompact: {...display, ...tabular, fontSize: 96, lineHeight: 96},
-  figureLarge: {...display, ...tabular, fontSize: 52, lineHeight: 58},
-  figure: {...display, ...tabular, fontSize: 26, lineHeight: 31},
+  counter: {
+    ...display,
+    ...tabular,
+    fontSize: 148,
+    lineHeight: 178,
+    marginVertical: -15,
+  },
+  counterCompact: {
+    ...display,
+    ...tabular,
+    fontSize: 96,
+    lineHeight: 116,
+    marginVertical: -10,
+  },
+  figureLarge: {...display, ...tabular, fontSize: 52, lineHeight: 63},
+  figure: {...display, ...tabular, fontSize: 26, lineHeight: 32},
   figureSmall: {...display, ...tabular, fontSize: 20, lineHeight: 24},
-  title: {...display, fontSize: 28, lineHeight: 33},
+  title: {...display, fontSize: 28, lineHeight: 34},
   dialogTitle: {...display, fontSize: 24, lineHeight: 29},
   plate: {...display, fontSize: 15, lineHeight: 20, letterSpacing: 0.4},
   heading: {...semiBold, fontSize: 18, lineHeight: 23},
@@ -33,5 +46,6 @@ export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   figure: 1.2,
   figureSmall: 1.2,
   title: 1.2,
+  dialogTitle: 1.2,
   small: 1.2,
 };

@@ -13,6 +13,7 @@ export function OperationFacts({operation}: {operation: Operation}) {
   const {
     t,
     formatArea,
+    formatDate,
     formatMoney,
     formatPrice,
     formatQuantity,
@@ -26,7 +27,14 @@ export function OperationFacts({operation}: {operation: Operation}) {
   const charge = getCharge(operation);
 
   const facts = [
-    {label: t('detail.time'), value: formatTimeRange(operation)},
+    {label: t('common.farm'), value: operation.snapshot.farmName},
+    {
+      label: t('detail.time'),
+      value: joinDetails(
+        formatDate(operation.localDate, 'short'),
+        formatTimeRange(operation),
+      ),
+    },
     {
       label: t('detail.pause'),
       value: pausedDurationMs > 0 && formatDuration(pausedDurationMs),
@@ -53,7 +61,11 @@ export function OperationFacts({operation}: {operation: Operation}) {
     {
       label: t('common.price'),
       value:
-        price && joinDetails(formatPrice(price), charge && formatMoney(charge)),
+        price &&
+        joinDetails(
+          formatPrice(price),
+          charge ? formatMoney(charge) : t('detail.priceMismatch'),
+        ),
     },
   ];
 

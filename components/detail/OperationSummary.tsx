@@ -61,14 +61,14 @@ export function OperationSummary({record}: {record: OperationRecord}) {
           size="small"
           label={t('detail.editCount')}
           onPress={() => openEditor('EndReview')}
-          style={layout.fill}
+          style={layout.rowButton}
         />
         <Button
           variant="secondary"
           size="small"
           label={t('detail.editDetails')}
           onPress={() => openEditor('OperationEdit')}
-          style={layout.fill}
+          style={layout.rowButton}
         />
       </View>
       <CycleChart record={record} />

@@ -3,8 +3,9 @@ import {StyleSheet, View} from 'react-native';
 import {useColors} from '../../context/ThemeContext';
 import type {TimelineEntry} from '../../models/timeline';
 import {getZoneCenter} from '../../models/zone';
+import type {ZoneEvent} from '../../models/zoneEvent';
 import {useLocalization} from '../../redux/hooks/hooks';
-import {describeCorrection} from '../../utils/correctionTexts';
+import {formatCorrectionCause} from '../../utils/correctionTexts';
 import type {Localization} from '../../utils/localization';
 import {formatCoordinates, joinDetails} from '../../utils/textFormatters';
 import {AppText} from '../common/AppText';
@@ -35,8 +36,8 @@ function getEntryContent(
       const title = t(`detail.event.${event.type}`);
       return removal
         ? {
-            title: joinDetails(title, t('detail.removed')),
-            description: `${formatCoordinates(event)}\n${describeCorrection(removal, utcOffsetMin, localization)}`,
+            title,
+            description: `${formatCoordinates(event)}\n${t('detail.removed', {cause: formatCorrectionCause(removal, t)})}`,
             marker: X,
           }
         : {
@@ -48,11 +49,7 @@ function getEntryContent(
     case 'addedLoad':
       return {
         title: t('detail.addedLoad'),
-        description: describeCorrection(
-          entry.correction,
-          utcOffsetMin,
-          localization,
-        ),
+        description: formatCorrectionCause(entry.correction, t),
         marker: entry.loadNumber,
       };
     case 'pause':
@@ -86,6 +83,16 @@ export function TimelineRow({
   const openDialog = useOpenDialog();
   const {marker, ...texts} = getEntryContent(entry, utcOffsetMin, localization);
 
+  function showQrCode(event: ZoneEvent) {
+    return openDialog(({onCancel}) => (
+      <EventQrDialog
+        event={event}
+        utcOffsetMin={utcOffsetMin}
+        onClose={onCancel}
+      />
+    ));
+  }
+
   return (
     <ListRow
       {...texts}
@@ -98,16 +105,7 @@ export function TimelineRow({
         )
       }
       onPress={
-        entry.type === 'event'
-          ? () =>
-              openDialog(({onCancel}) => (
-                <EventQrDialog
-                  event={entry.event}
-                  utcOffsetMin={utcOffsetMin}
-                  onClose={onCancel}
-                />
-              ))
-          : undefined
+        entry.type === 'event' ? () => showQrCode(entry.event) : undefined
       }
     />
   );

@@ -40,7 +40,7 @@ export function DiagnosticsActions({hasLog}: {hasLog: boolean}) {
           icon={Volume2}
           label={t('diagnostics.testFeedback')}
           onPress={testFeedback}
-          style={layout.fill}
+          style={layout.rowButton}
         />
         {hasLog && (
           <Button
@@ -49,7 +49,7 @@ export function DiagnosticsActions({hasLog}: {hasLog: boolean}) {
             icon={Share2}
             label={t('diagnostics.shareLog')}
             onPress={shareLog}
-            style={layout.fill}
+            style={layout.rowButton}
           />
         )}
       </View>

@@ -39,7 +39,7 @@ export function Dialog({
             variant="secondary"
             label={cancelLabel ?? t('common.cancel')}
             onPress={onCancel}
-            style={layout.fill}
+            style={layout.rowButton}
           />
           {mainButton}
         </View>

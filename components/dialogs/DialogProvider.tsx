@@ -6,17 +6,10 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import {
-  Keyboard,
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  StyleSheet,
-} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useColors} from '../../context/ThemeContext';
+import {Keyboard} from 'react-native';
 import {useRequiredContext} from '../../context/useRequiredContext';
 import {createId} from '../../models/entity';
+import {DialogOverlay} from './DialogOverlay';
 import {FailureBanner} from './FailureProvider';
 
 /** The callbacks through which a dialog closes itself. */
@@ -44,8 +37,6 @@ export function useOpenDialog(): OpenDialog {
 
 /** All dialogs share one Modal: iOS cannot present one while another closes. */
 export function DialogProvider({children}: PropsWithChildren) {
-  const {scrim} = useColors();
-  const insets = useSafeAreaInsets();
   const [dialog, setDialog] = useState<OpenedDialog | null>(null);
 
   const openDialog = useCallback(
@@ -71,36 +62,12 @@ export function DialogProvider({children}: PropsWithChildren) {
     <DialogContext value={openDialog}>
       {children}
       {dialog ? (
-        <Modal
-          transparent
-          statusBarTranslucent
-          navigationBarTranslucent
-          onRequestClose={dialog.onCancel}>
-          <KeyboardAvoidingView
-            behavior="padding"
-            style={[
-              styles.overlay,
-              {backgroundColor: scrim, paddingTop: insets.top},
-            ]}>
-            {/* A stray tap in a shaking cab must not discard typed text. */}
-            <Pressable
-              aria-hidden
-              onPress={() => Keyboard.dismiss()}
-              tabIndex={-1}
-              style={styles.backdrop}
-            />
-            <Fragment key={dialog.id}>{dialog.element}</Fragment>
-          </KeyboardAvoidingView>
-          <FailureBanner />
-        </Modal>
+        <DialogOverlay onRequestClose={dialog.onCancel}>
+          <Fragment key={dialog.id}>{dialog.element}</Fragment>
+        </DialogOverlay>
       ) : (
         <FailureBanner />
       )}
     </DialogContext>
   );
 }
-
-const styles = StyleSheet.create({
-  overlay: {flex: 1},
-  backdrop: {flexGrow: 1, minHeight: 16},
-});

@@ -24,7 +24,11 @@ export function FormDialog({
       title={title}
       onCancel={onCancel}
       mainButton={
-        <Button label={t('common.done')} onPress={onDone} style={layout.fill} />
+        <Button
+          label={t('common.done')}
+          onPress={onDone}
+          style={layout.rowButton}
+        />
       }>
       <DialogContent message={message}>{children}</DialogContent>
     </Dialog>

@@ -56,20 +56,22 @@ export function OptionDialog<Value>({
             icon={Plus}
             label={addAction.label}
             onPress={() => addAction.onPress(search.query)}
-            style={layout.fill}
+            style={layout.rowButton}
           />
         )
       }>
-      {message ? (
-        <AppText color="textMuted" style={styles.message}>
-          {message}
-        </AppText>
-      ) : null}
       <SearchField search={search} />
       <FlatList
         data={search.matches}
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={
+          message ? (
+            <AppText color="textMuted" style={styles.message}>
+              {message}
+            </AppText>
+          ) : null
+        }
         ItemSeparatorComponent={Divider}
         renderItem={({item: {value, label, description, icon}}) => (
           <Touchable
@@ -104,7 +106,7 @@ export function useChooseOption() {
 }
 
 const styles = StyleSheet.create({
-  message: {flexShrink: 0, paddingHorizontal: 4},
+  message: {paddingBottom: 8, paddingHorizontal: 4},
   option: {
     minHeight: MAIN_BUTTON_HEIGHT,
     paddingHorizontal: 4,

@@ -32,7 +32,7 @@ export function useConfirm() {
             variant={isDestructive ? 'danger' : 'primary'}
             label={confirmLabel}
             onPress={() => onSubmit(true)}
-            style={layout.fill}
+            style={layout.rowButton}
           />
         }>
         <DialogContent message={message} />

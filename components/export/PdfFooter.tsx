@@ -20,13 +20,13 @@ export function PdfFooter({createPdf}: {createPdf: CreateFile}) {
           icon={FileDown}
           label={t('common.exportPdf')}
           onPress={() => exportFile(createPdf, 'saveFile')}
-          style={layout.fill}
+          style={layout.rowButton}
         />
         <Button
           icon={Share2}
           label={t('common.share')}
           onPress={() => exportFile(createPdf, 'shareFile')}
-          style={layout.fill}
+          style={layout.rowButton}
         />
       </View>
     </ScreenFooter>

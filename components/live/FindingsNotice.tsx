@@ -18,6 +18,10 @@ export function FindingsNotice({record}: {record: OperationRecord}) {
   );
   const suggestedZone = useMemo(() => suggestZone(record), [record]);
 
+  function showFindings() {
+    return openDialog(({onCancel}) => <FindingsDialog onClose={onCancel} />);
+  }
+
   if (count === 0 && !suggestedZone) {
     return null;
   }
@@ -30,9 +34,7 @@ export function FindingsNotice({record}: {record: OperationRecord}) {
           ? t('live.findings.notice', {count})
           : t('live.zoneSuggestion.title')
       }
-      onPress={() =>
-        openDialog(({onCancel}) => <FindingsDialog onClose={onCancel} />)
-      }
+      onPress={showFindings}
     />
   );
 }

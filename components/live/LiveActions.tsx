@@ -79,7 +79,12 @@ function MoreButton({actions}: {actions: LiveAction[]}) {
 }
 
 const styles = StyleSheet.create({
-  actions: {gap: 10, paddingHorizontal: SCREEN_PADDING, paddingBottom: 10},
+  actions: {
+    gap: 10,
+    paddingHorizontal: SCREEN_PADDING,
+    paddingTop: 6,
+    paddingBottom: 10,
+  },
   row: {flexDirection: 'row', gap: 8},
   endButton: {width: '49%'},
 });

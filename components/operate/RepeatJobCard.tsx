@@ -39,8 +39,10 @@ export function RepeatJobCard({operation}: {operation: TrackedOperation}) {
 
   async function chooseStart() {
     const choice = await chooseOption({
-      title,
+      title: t('operate.repeat.title'),
       message: joinDetails(
+        snapshot.fieldName,
+        snapshot.farmName,
         t(`common.mode.${mode}`),
         vehicleName,
         capacity && formatQuantity(capacity),

@@ -30,6 +30,7 @@ export function VehicleCarousel({
 }: VehicleCarouselProps) {
   const {t} = useLocalization();
   const {width} = useWindowDimensions();
+  const isCompact = useIsCompact();
   const listRef = useRef<FlatList<Vehicle>>(null);
   const selectedIndex = vehicles.indexOf(selectedVehicle);
 
@@ -42,7 +43,7 @@ export function VehicleCarousel({
 
   return (
     <>
-      {vehicles.length > 1 && (
+      {vehicles.length > 1 && !isCompact && (
         <AppText variant="bodyStrong" color="onHeader" style={styles.title}>
           {t('operate.chooseVehicle')}
         </AppText>
@@ -51,7 +52,7 @@ export function VehicleCarousel({
         ref={listRef}
         horizontal
         role="radiogroup"
-        aria-label={t('operate.chooseVehicle')}
+        accessibilityLabel={t('operate.chooseVehicle')}
         data={vehicles}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.list}

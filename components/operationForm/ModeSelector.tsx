@@ -32,6 +32,7 @@ export function ModeSelector({selectedMode, onSelect}: ModeSelectorProps) {
             aria-checked={isSelected}
             onPress={() => onSelect(mode)}
             style={[
+              layout.rowButton,
               styles.option,
               isSelected
                 ? {backgroundColor: tint, borderColor: primary}
@@ -57,7 +58,6 @@ export function ModeSelector({selectedMode, onSelect}: ModeSelectorProps) {
 
 const styles = StyleSheet.create({
   option: {
-    flex: 1,
     paddingHorizontal: 10,
     paddingVertical: 9,
     borderWidth: 2,

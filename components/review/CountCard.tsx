@@ -82,8 +82,8 @@ export function CountCard({
 }
 
 const styles = StyleSheet.create({
-  labels: {flexGrow: 1, flexShrink: 1, flexBasis: 100},
-  stepper: {flexDirection: 'row'},
+  labels: {flexGrow: 1, flexShrink: 1},
+  stepper: {flexDirection: 'row', marginLeft: 'auto'},
   input: {
     width: 72,
     height: MAIN_BUTTON_HEIGHT,

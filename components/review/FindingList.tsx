@@ -51,7 +51,7 @@ export function FindingList({
                 `review.finding.${type}.${isOpen ? 'answerReverse' : 'reverse'}`,
               )}
               onPress={() => resolveFinding(false)}
-              style={layout.fill}
+              style={layout.rowButton}
             />
           )}
           {status !== 'applied' && (
@@ -62,7 +62,7 @@ export function FindingList({
                 `review.finding.${type}.${isOpen ? 'answerApply' : 'apply'}`,
               )}
               onPress={() => resolveFinding(true)}
-              style={layout.fill}
+              style={layout.rowButton}
             />
           )}
         </View>

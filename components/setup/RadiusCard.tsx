@@ -30,7 +30,7 @@ export function RadiusCard({radiusM, onChange}: RadiusCardProps) {
           {MIN_RADIUS_M}
         </AppText>
         <Slider
-          aria-label={t('setup.radius')}
+          accessibilityLabel={t('setup.radius')}
           minimumValue={MIN_RADIUS_M}
           maximumValue={MAX_RADIUS_M}
           step={RADIUS_STEP_M}

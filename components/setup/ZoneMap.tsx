@@ -27,7 +27,7 @@ export function ZoneMap({zone, fix, onCenterChange}: ZoneMapProps) {
     return (
       <View style={[styles.centered, styles.placeholder]}>
         <ActivityIndicator
-          aria-label={t('common.loading')}
+          accessibilityLabel={t('common.loading')}
           size="large"
           color={mapColors.zone}
         />

@@ -45,7 +45,7 @@ export function StatementSummary(statement: StatementSummaryProps) {
               'shareFile',
             )
           }
-          style={layout.fill}
+          style={layout.rowButton}
         />
         <Button
           variant="secondary"
@@ -58,7 +58,7 @@ export function StatementSummary(statement: StatementSummaryProps) {
               'shareFile',
             )
           }
-          style={layout.fill}
+          style={layout.rowButton}
         />
       </View>
       <SectionTitle>{t('statement.operations')}</SectionTitle>

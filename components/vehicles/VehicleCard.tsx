@@ -44,6 +44,6 @@ export function VehicleCard({
 
 const styles = StyleSheet.create({
   card: {paddingVertical: 0, paddingHorizontal: 12},
-  thumbnail: {width: 96, height: 72},
+  thumbnail: {width: 88, height: 68},
   texts: {flex: 1, gap: 2},
 });

@@ -59,7 +59,7 @@ export function VehiclePhotoCard({
           icon={Camera}
           label={t('vehicles.photo.camera')}
           onPress={() => pickPhoto('camera')}
-          style={layout.fill}
+          style={layout.rowButton}
         />
         <Button
           variant="secondary"
@@ -67,7 +67,7 @@ export function VehiclePhotoCard({
           icon={Images}
           label={t('vehicles.photo.library')}
           onPress={() => pickPhoto('library')}
-          style={layout.fill}
+          style={layout.rowButton}
         />
       </View>
     </Card>

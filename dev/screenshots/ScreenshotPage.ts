@@ -31,10 +31,7 @@ export class ScreenshotPage {
   }
 
   async fill(key: ParseKeys, text: string) {
-    await this.page
-      .getByRole('textbox', {name: this.t(key)})
-      .last()
-      .fill(text);
+    await this.page.getByLabel(this.t(key), {exact: true}).last().fill(text);
   }
 
   async pickFile(key: ParseKeys, filePath: string) {

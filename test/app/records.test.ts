@@ -123,7 +123,7 @@ describe('Operation Detail', () => {
     await pickDateTime(app, 'Start', '2027-03-17T07:30');
     await tap('Save');
 
-    expect(screen.getByText('07:30 – 10:05')).toBeVisible();
+    expect(screen.getByText('17 Mar 2027 · 07:30 – 10:05')).toBeVisible();
   });
 
   test.each(['Edit count', 'Edit details'])(

@@ -1,5 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {AppState, type AppStateStatus} from 'react-native';
+import {AppState, Modal, type AppStateStatus} from 'react-native';
 import type {Services} from '../../services/Services';
 
 /** Covers a query, the render of its result, and the queries that this starts. */
@@ -8,6 +8,10 @@ const UPDATE_ROUND_MS = 50;
 
 export async function flushUpdates() {
   for (let index = 0; index < UPDATE_ROUND_COUNT; index += 1) {
+    // The native side reports this on a phone.
+    screen
+      .UNSAFE_queryAllByType(Modal)
+      .forEach(modal => fireEvent(modal, 'show'));
     await act(() => jest.advanceTimersByTimeAsync(UPDATE_ROUND_MS));
   }
 }

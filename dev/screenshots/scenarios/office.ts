@@ -96,7 +96,9 @@ async function captureRestore(app: ScreenshotPage) {
   await app.capture('days-backed-up');
   await Promise.all([
     page.waitForEvent('load'),
-    app.runControl(controls => void controls.resetDevice()),
+    app.runControl(controls => {
+      void controls.resetDevice();
+    }),
   ]);
   await app.tap('permissions.onboarding.skip');
   await app.tap('settings.title');
