@@ -8,6 +8,18 @@ const LAYERS = [
   ['database', 'counting', 'services', 'utils'],
   ['models', 'assets'],
 ];
+const DEVICE_LIBRARIES = [
+  '@dr.pogodin/react-native-fs',
+  '@notifee',
+  '@op-engineering',
+  '@react-native-async-storage',
+  '@react-native-community/datetimepicker',
+  '@react-native-documents',
+  '@rnmapbox',
+  '@sayem314',
+  'react-native-(background-geolocation|config|html-to-pdf|image-picker)',
+  'react-native-(localize|permissions|share|sound)',
+];
 const NON_PRODUCTION = '^(dev|test)/|\\.test\\.tsx?$|\\.config\\.';
 
 const matchDirectories = directories => `^(${directories.join('|')})/`;
@@ -40,6 +52,12 @@ module.exports = {
       severity: 'error',
       from: {pathNot: '^(index\\.js$|services/native/|test/native/)'},
       to: {path: '^services/native/'},
+    },
+    {
+      name: 'device-libraries-only-in-adapters',
+      severity: 'error',
+      from: {pathNot: '^(services|test)/native/'},
+      to: {path: `^node_modules/(${DEVICE_LIBRARIES.join('|')})/`},
     },
     {
       name: 'no-dev-code-in-production',
