@@ -1,24 +1,13 @@
 import {minutesInDay} from 'date-fns/constants';
-import type {Farm, Field} from '../models/farm';
 import {getLocalDate} from '../models/localDate';
+import type {MasterData} from '../models/masterData';
 import type {Operation} from '../models/operation';
 import type {OperationRecord} from '../models/operationRecord';
-import type {Vehicle} from '../models/vehicle';
 import type {SqlExecutor} from './connection';
-import {listTombstones, type Tombstone} from './deletedOperationRepository';
-import {listFarms} from './farmRepository';
-import {listFields} from './fieldRepository';
+import {listTombstones} from './deletedOperationRepository';
+import {readMasterData} from './masterDataQueries';
 import {loadOperationRecords} from './operationRecords';
 import {selectOperations} from './operationRepository';
-import {listVehicles} from './vehicleRepository';
-
-/** The tables that are small enough to read whole. */
-export interface Catalog {
-  vehicles: Vehicle[];
-  farms: Farm[];
-  fields: Field[];
-  tombstones: Tombstone[];
-}
 
 export type OperationVersion = Pick<
   Operation,
@@ -34,33 +23,25 @@ export type OperationVersion = Pick<
 
 /** What a restore compares an archive with. */
 export interface StoredState {
-  catalog: Catalog;
+  masterData: MasterData;
   operations: Map<string, OperationVersion>;
   deletedOperationIds: Set<string>;
-}
-
-export async function readCatalog(transaction: SqlExecutor): Promise<Catalog> {
-  return {
-    vehicles: await listVehicles(transaction),
-    farms: await listFarms(transaction),
-    fields: await listFields(transaction),
-    tombstones: await listTombstones(transaction),
-  };
 }
 
 export async function readStoredState(
   transaction: SqlExecutor,
 ): Promise<StoredState> {
-  const catalog = await readCatalog(transaction);
+  const masterData = await readMasterData(transaction);
+  const tombstones = await listTombstones(transaction);
   const versions = await transaction.execute<OperationVersion>(
     `SELECT id, vehicleId, farmId, fieldId, status, receivedFixCount, billedAt,
        updatedAt
      FROM operations`,
   );
   return {
-    catalog,
+    masterData,
     operations: new Map(versions.map(version => [version.id, version])),
-    deletedOperationIds: new Set(catalog.tombstones.map(({id}) => id)),
+    deletedOperationIds: new Set(tombstones.map(({id}) => id)),
   };
 }
 

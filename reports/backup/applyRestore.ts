@@ -1,12 +1,16 @@
 import {difference} from 'es-toolkit/array/difference';
-import {readStoredState, type Catalog} from '../../database/backupQueries';
+import {readStoredState} from '../../database/backupQueries';
 import type {SqlExecutor} from '../../database/connection';
-import {mergeTombstones} from '../../database/deletedOperationRepository';
+import {
+  mergeTombstones,
+  type Tombstone,
+} from '../../database/deletedOperationRepository';
 import {saveFarms} from '../../database/farmRepository';
 import {saveFields} from '../../database/fieldRepository';
 import {applyStagedRecords} from '../../database/restoreStaging';
 import {listVehicles, saveVehicles} from '../../database/vehicleRepository';
-import {mergeCatalog, type CatalogMerge} from './mergeCatalog';
+import type {MasterData} from '../../models/masterData';
+import {mergeMasterData, type MasterDataMerge} from './mergeMasterData';
 import {
   shouldRestoreOperation,
   type ArchivedVersion,
@@ -16,7 +20,8 @@ import {listPhotoPaths} from './restorePhotos';
 
 export interface StagedRestore {
   /** Lists only the vehicles to write, with the paths of their copied photos. */
-  catalog: Catalog;
+  masterData: MasterData;
+  tombstones: Tombstone[];
   /** The operations in the staging tables. */
   operations: ArchivedVersion[];
 }
@@ -29,7 +34,7 @@ export interface AppliedRestore {
 
 function mapReferences(
   {id, farmId, fieldId}: ArchivedVersion,
-  {farms, fields}: CatalogMerge,
+  {farms, fields}: MasterDataMerge,
 ) {
   return {
     id,
@@ -48,7 +53,7 @@ export async function applyRestore(
   options: RestoreOptions,
 ): Promise<AppliedRestore> {
   const stored = await readStoredState(transaction);
-  const merge = mergeCatalog(staged.catalog, stored);
+  const merge = mergeMasterData(staged.masterData, stored);
   const references = staged.operations
     .filter(operation => shouldRestoreOperation(operation, stored, options))
     .map(operation => mapReferences(operation, merge));
@@ -57,12 +62,15 @@ export async function applyRestore(
   await saveFarms(transaction, merge.farms.changedRows);
   await saveFields(transaction, merge.fields.changedRows);
   await applyStagedRecords(transaction, references);
-  await mergeTombstones(transaction, staged.catalog.tombstones);
+  await mergeTombstones(transaction, staged.tombstones);
 
   return {
     restoredOperationCount: references.length,
     unusedPhotoPaths: difference(
-      listPhotoPaths([...stored.catalog.vehicles, ...staged.catalog.vehicles]),
+      listPhotoPaths([
+        ...stored.masterData.vehicles,
+        ...staged.masterData.vehicles,
+      ]),
       listPhotoPaths(await listVehicles(transaction)),
     ),
   };

@@ -13,7 +13,7 @@ export const FORMAT_NAME = 'tallygate-backup';
 export const FORMAT_VERSION = 1;
 
 export const MANIFEST_PATH = 'tallygate-backup.json';
-export const CATALOG_PATH = 'catalog.json';
+export const MASTER_DATA_PATH = 'master-data.json';
 export const OPERATION_DIRECTORY = 'operations';
 
 const BYTES_PER_MB = 1_000_000;
@@ -52,7 +52,7 @@ export const manifestSchema = headerSchema.extend({
 export type Manifest = z.infer<typeof manifestSchema>;
 
 /** Everything apart from the operations and the photos. */
-export const catalogSchema = z.object({
+export const masterDataSchema = z.object({
   settings: settingsSchema,
   vehicles: z.array(vehicleSchema),
   farms: z.array(farmSchema),

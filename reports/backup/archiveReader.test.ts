@@ -22,8 +22,8 @@ import {
 } from '../../test/builders';
 import type {ArchiveErrorCode} from './ArchiveError';
 import {
-  CATALOG_PATH,
-  catalogSchema,
+  MASTER_DATA_PATH,
+  masterDataSchema,
   MANIFEST_PATH,
   MAX_ARCHIVE_SIZE_MB,
 } from './archiveFormat';
@@ -63,9 +63,11 @@ function appendRecord(record: object) {
   return setJsonEntry(archive, 'operations/00002.json', [record]);
 }
 
-function patchCatalog(changes: object) {
-  const catalog = catalogSchema.parse(readJsonEntry(archive, CATALOG_PATH));
-  return setJsonEntry(archive, CATALOG_PATH, {...catalog, ...changes});
+function patchMasterData(changes: object) {
+  const masterData = masterDataSchema.parse(
+    readJsonEntry(archive, MASTER_DATA_PATH),
+  );
+  return setJsonEntry(archive, MASTER_DATA_PATH, {...masterData, ...changes});
 }
 
 type ArchiveCases = Record<string, () => Uint8Array>;
@@ -131,9 +133,9 @@ const BAD_ARCHIVES: Record<ArchiveErrorCode, ArchiveCases> = {
         ],
       }),
     'a field without a farm': () =>
-      patchCatalog({fields: [buildField({farmId: 'unknown'})]}),
+      patchMasterData({fields: [buildField({farmId: 'unknown'})]}),
     'a repeated farm id': () =>
-      patchCatalog({farms: [buildFarm(), buildFarm()]}),
+      patchMasterData({farms: [buildFarm(), buildFarm()]}),
   },
   unsafe_path: {
     'a parent segment': () => setEntry(archive, 'photos/../../a', OTHER_BYTES),
@@ -142,7 +144,7 @@ const BAD_ARCHIVES: Record<ArchiveErrorCode, ArchiveCases> = {
     'an absolute path': () => setEntry(archive, '/a', OTHER_BYTES),
     'a drive letter': () => setEntry(archive, 'C:\\a', OTHER_BYTES),
     'a photoPath outside the photo directory': () =>
-      patchCatalog({
+      patchMasterData({
         vehicles: [buildVehicle({photoPath: 'database/tallygate.db'})],
       }),
   },

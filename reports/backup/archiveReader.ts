@@ -1,14 +1,15 @@
 import {difference} from 'es-toolkit/array/difference';
 import {z} from 'zod';
-import type {Catalog} from '../../database/backupQueries';
+import type {Tombstone} from '../../database/deletedOperationRepository';
+import type {MasterData} from '../../models/masterData';
 import type {OperationRecord} from '../../models/operationRecord';
 import type {Settings} from '../../models/settings';
 import type {FileStore} from '../../services/FileStore';
 import {yieldToUi} from '../yieldToUi';
 import {ArchiveError} from './ArchiveError';
 import {
-  CATALOG_PATH,
-  catalogSchema,
+  MASTER_DATA_PATH,
+  masterDataSchema,
   FORMAT_VERSION,
   headerSchema,
   MANIFEST_PATH,
@@ -20,14 +21,15 @@ import {
 import {computeChecksum} from './checksum';
 import {endRunningRecord} from './endRunningRecord';
 import {decodeJson} from './jsonEncoding';
-import {createRecordValidator, validateCatalog} from './validateRecords';
+import {createRecordValidator, validateMasterData} from './validateRecords';
 import {openZipReader} from './zipReader';
 
 /** Returns validated content only, and rejects with an ArchiveError otherwise. */
 export interface ArchiveReader {
   createdAt: number;
   settings: Settings;
-  catalog: Catalog;
+  masterData: MasterData;
+  tombstones: Tombstone[];
   readPhoto(path: string): Promise<Uint8Array>;
   /** Delivers every operation, as ended. `ratio` is the share delivered so far. */
   readRecords(
@@ -129,11 +131,11 @@ export async function openArchive(
     return parseEntry(schema, json, path);
   }
 
-  const {settings, ...catalog} = await readJsonEntry(
-    CATALOG_PATH,
-    catalogSchema,
+  const {settings, tombstones, ...masterData} = await readJsonEntry(
+    MASTER_DATA_PATH,
+    masterDataSchema,
   );
-  validateCatalog(catalog);
+  validateMasterData(masterData);
   const batchPaths = listedPaths.filter(path =>
     path.startsWith(`${OPERATION_DIRECTORY}/`),
   );
@@ -141,10 +143,11 @@ export async function openArchive(
   return {
     createdAt,
     settings,
-    catalog,
+    masterData,
+    tombstones,
     readPhoto: readVerifiedEntry,
     async readRecords(onBatch) {
-      const validateRecord = createRecordValidator(catalog);
+      const validateRecord = createRecordValidator(masterData);
       for (const [index, path] of batchPaths.entries()) {
         const records = await readJsonEntry(path, recordBatchSchema);
         records.forEach(validateRecord);

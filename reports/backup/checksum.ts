@@ -1,3 +1,4 @@
+import {noop} from 'es-toolkit/function/noop';
 import {ZipPassThrough} from 'fflate';
 
 /**
@@ -6,7 +7,7 @@ import {ZipPassThrough} from 'fflate';
  */
 export function computeChecksum(bytes: Uint8Array): number {
   const entry = new ZipPassThrough('');
-  entry.ondata = () => {};
+  entry.ondata = noop;
   entry.push(bytes, true);
   return entry.crc;
 }

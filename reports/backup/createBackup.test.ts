@@ -20,7 +20,7 @@ test('names the file after the local date and time', async () => {
   });
 });
 
-test('writes operation batches, used photos, the catalog and the manifest', async () => {
+test('writes operation batches, used photos, the master data and the manifest', async () => {
   const archive = await buildArchive(
     {vehicles, records},
     {
@@ -34,7 +34,7 @@ test('writes operation batches, used photos, the catalog and the manifest', asyn
     'operations/00002.json',
     'operations/00003.json',
     'photos/tanker.jpg',
-    'catalog.json',
+    'master-data.json',
     'tallygate-backup.json',
   ]);
 });

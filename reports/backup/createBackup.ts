@@ -1,19 +1,17 @@
 import {chunk} from 'es-toolkit/array/chunk';
 import {unionBy} from 'es-toolkit/array/unionBy';
-import {
-  listOperationIds,
-  listRecordsByIds,
-  readCatalog,
-  type Catalog,
-} from '../../database/backupQueries';
+import {listOperationIds, listRecordsByIds} from '../../database/backupQueries';
+import {listTombstones} from '../../database/deletedOperationRepository';
+import {readMasterData} from '../../database/masterDataQueries';
 import {getLocalDate, toWallClock} from '../../models/localDate';
+import type {MasterData} from '../../models/masterData';
 import type {Vehicle} from '../../models/vehicle';
 import type {Clock} from '../../services/Clock';
 import {PHOTO_DIRECTORY, type FileStore} from '../../services/FileStore';
 import type {ExportFile} from '../../services/ShareService';
 import {createExportPath} from '../fileName';
 import type {ReportContext} from '../reportContext';
-import {CATALOG_PATH, OPERATION_DIRECTORY} from './archiveFormat';
+import {MASTER_DATA_PATH, OPERATION_DIRECTORY} from './archiveFormat';
 import {backupMutex} from './backupMutex';
 import {createArchiveWriter, type ArchiveWriter} from './archiveWriter';
 
@@ -39,7 +37,7 @@ async function writeOperations(
     );
     const baseName = String(index + 1).padStart(5, '0');
     await writer.addJson(`${OPERATION_DIRECTORY}/${baseName}.json`, records);
-    // The photos and the catalog count as one more step.
+    // The photos and the master data count as one more step.
     onProgress((index + 1) / (batches.length + 1));
   }
 }
@@ -64,9 +62,9 @@ async function writePhotos(
 
 /**
  * Operations are read in many transactions, so one can refer to a row that was
- * added or deleted between the `earlier` and the `later` read of the catalog.
+ * added or deleted between the `earlier` and the `later` read of the master data.
  */
-function combineCatalogs(earlier: Catalog, later: Catalog): Catalog {
+function combineMasterData(earlier: MasterData, later: MasterData): MasterData {
   const getId = ({id}: {id: string}) => id;
   return {
     ...later,
@@ -83,16 +81,21 @@ async function writeArchive(
 ): Promise<void> {
   const {database, services, settings} = context;
   const writer = await createArchiveWriter(services.fileStore, path);
-  const earlierCatalog = await database.runTransaction(readCatalog);
+  const earlierMasterData = await database.runTransaction(readMasterData);
   await writeOperations(context, writer);
-  const laterCatalog = await database.runTransaction(readCatalog);
-  const catalog = combineCatalogs(earlierCatalog, laterCatalog);
+  const laterMasterData = await database.runTransaction(readMasterData);
+  const masterData = combineMasterData(earlierMasterData, laterMasterData);
   const vehicles = await writePhotos(
     services.fileStore,
     writer,
-    catalog.vehicles,
+    masterData.vehicles,
   );
-  await writer.addJson(CATALOG_PATH, {...catalog, vehicles, settings});
+  await writer.addJson(MASTER_DATA_PATH, {
+    ...masterData,
+    vehicles,
+    tombstones: await listTombstones(database),
+    settings,
+  });
   await writer.close(createdAt);
 }
 

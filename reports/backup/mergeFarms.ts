@@ -1,5 +1,5 @@
-import type {Catalog} from '../../database/backupQueries';
 import {normalizeName, type Farm, type Field} from '../../models/farm';
+import type {MasterData} from '../../models/masterData';
 
 export interface RowMerge<Row> {
   /** The rows to insert or update. */
@@ -54,8 +54,8 @@ function indexUnmatchedIds<Row extends Farm | Field>(
  * then, even if that farm has been renamed since.
  */
 function mapFarmIdsByField(
-  archived: Catalog,
-  stored: Catalog,
+  archived: MasterData,
+  stored: MasterData,
 ): Map<string, string> {
   const storedFields = indexById(stored.fields);
   const farmIds = new Map<string, string>();
@@ -68,7 +68,10 @@ function mapFarmIdsByField(
   return farmIds;
 }
 
-export function mergeFarms(archived: Catalog, stored: Catalog): RowMerge<Farm> {
+export function mergeFarms(
+  archived: MasterData,
+  stored: MasterData,
+): RowMerge<Farm> {
   const getKey = (farm: Farm) => normalizeName(farm.name);
   const idsByField = mapFarmIdsByField(archived, stored);
   const idsByName = indexUnmatchedIds(archived.farms, stored.farms, getKey);
@@ -81,8 +84,8 @@ export function mergeFarms(archived: Catalog, stored: Catalog): RowMerge<Farm> {
 
 /** Names match only within one farm. */
 export function mergeFields(
-  archived: Catalog,
-  stored: Catalog,
+  archived: MasterData,
+  stored: MasterData,
   farmIdMap: Map<string, string>,
 ): RowMerge<Field> {
   const getKey = (field: Field) =>

@@ -1,15 +1,18 @@
-import type {Catalog} from '../../database/backupQueries';
+import type {MasterData} from '../../models/masterData';
 import type {Settings} from '../../models/settings';
 import type {ArchiveReader} from './archiveReader';
 
 /** Returns the settings to apply, or null unless the install is empty. */
 export function mergeSettings(
   archive: Pick<ArchiveReader, 'settings' | 'createdAt'>,
-  storedCatalog: Catalog,
+  storedMasterData: MasterData,
   storedSettings: Settings,
 ): Settings | null {
   // Every operation has a vehicle, and every field a farm.
-  if (storedCatalog.vehicles.length > 0 || storedCatalog.farms.length > 0) {
+  if (
+    storedMasterData.vehicles.length > 0 ||
+    storedMasterData.farms.length > 0
+  ) {
     return null;
   }
   return {

@@ -4,7 +4,7 @@ import {readStoredState} from '../../database/backupQueries';
 import type {DateRange, LocalDate} from '../../models/localDate';
 import type {ReportContext} from '../reportContext';
 import {openArchive, type ArchiveReader} from './archiveReader';
-import {countCatalogChanges, mergeCatalog} from './mergeCatalog';
+import {countMasterDataChanges, mergeMasterData} from './mergeMasterData';
 import {getMergeOutcome, type MergeOutcome} from './mergeOutcome';
 import {mergeSettings} from './mergeSettings';
 import {listPhotoPaths} from './restorePhotos';
@@ -60,7 +60,7 @@ function countOutcomes(
 
 /** Returns the number of photos. Rejects if one is missing or damaged. */
 async function verifyPhotos(archive: ArchiveReader): Promise<number> {
-  const paths = listPhotoPaths(archive.catalog.vehicles);
+  const paths = listPhotoPaths(archive.masterData.vehicles);
   for (const path of paths) {
     await archive.readPhoto(path);
   }
@@ -86,20 +86,20 @@ export async function previewRestore(
   });
 
   const operations = countOutcomes(summaries);
-  const mergedSettings = mergeSettings(archive, stored.catalog, settings);
+  const mergedSettings = mergeSettings(archive, stored.masterData, settings);
   return {
     createdAt: archive.createdAt,
     dateRange: getDateRange(summaries),
     operationCount: summaries.length,
     loadCount: sumBy(summaries, summary => summary.finalCount),
-    vehicleCount: archive.catalog.vehicles.length,
-    farmCount: archive.catalog.farms.length,
-    fieldCount: archive.catalog.fields.length,
+    vehicleCount: archive.masterData.vehicles.length,
+    farmCount: archive.masterData.farms.length,
+    fieldCount: archive.masterData.fields.length,
     photoCount,
     operations,
     hasChanges:
       operations.newCount + operations.updatedCount > 0 ||
-      countCatalogChanges(mergeCatalog(archive.catalog, stored)) > 0 ||
+      countMasterDataChanges(mergeMasterData(archive.masterData, stored)) > 0 ||
       !isEqual(mergedSettings ?? settings, settings),
   };
 }

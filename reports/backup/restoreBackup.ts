@@ -10,7 +10,7 @@ import {applyRestore, type AppliedRestore} from './applyRestore';
 import {ArchiveError} from './ArchiveError';
 import {openArchive, type ArchiveReader} from './archiveReader';
 import {backupMutex} from './backupMutex';
-import {mergeCatalog} from './mergeCatalog';
+import {mergeMasterData} from './mergeMasterData';
 import {
   shouldRestoreOperation,
   toArchivedVersion,
@@ -60,7 +60,7 @@ async function writeRecordsAndPhotos(
 ): Promise<AppliedRestore> {
   const {database, services} = context;
   const {archive, stored, options} = input;
-  const {changedVehicles} = mergeCatalog(archive.catalog, stored);
+  const {changedVehicles} = mergeMasterData(archive.masterData, stored);
   const photoPaths = await assignPhotoPaths(
     services.fileStore,
     changedVehicles,
@@ -74,7 +74,11 @@ async function writeRecordsAndPhotos(
     return await runWithStagingTables(database, async () => {
       const operations = await stageOperations(context, input);
       await copyPhotos(services.fileStore, archive, photoPaths);
-      const staged = {catalog: {...archive.catalog, vehicles}, operations};
+      const staged = {
+        masterData: {...archive.masterData, vehicles},
+        tombstones: archive.tombstones,
+        operations,
+      };
       return database.runTransaction(transaction =>
         applyRestore(transaction, staged, options),
       );
@@ -103,7 +107,7 @@ export function restoreBackup(
     onProgress(1);
     return {
       restoredOperationCount,
-      settings: mergeSettings(archive, stored.catalog, settings),
+      settings: mergeSettings(archive, stored.masterData, settings),
     };
   });
 }

@@ -1,5 +1,5 @@
-import type {Catalog} from '../../database/backupQueries';
 import {listLoads} from '../../models/loads';
+import type {MasterData} from '../../models/masterData';
 import type {OperationRecord} from '../../models/operationRecord';
 import {PHOTO_DIRECTORY} from '../../services/FileStore';
 import {ArchiveError} from './ArchiveError';
@@ -69,7 +69,11 @@ function validateCounts({
   assertEqual(`finalCount of ${id}`, finalCount, loads.length);
 }
 
-export function validateCatalog({vehicles, farms, fields}: Catalog): void {
+export function validateMasterData({
+  vehicles,
+  farms,
+  fields,
+}: MasterData): void {
   const farmIds = collectUniqueIds(farms);
   for (const field of fields) {
     assertReference('farmId', field.farmId, farmIds);
@@ -86,11 +90,11 @@ export function validateCatalog({vehicles, farms, fields}: Catalog): void {
 
 /** The validator remembers each operation's id, to reject a second copy. */
 export function createRecordValidator(
-  catalog: Catalog,
+  masterData: MasterData,
 ): (record: OperationRecord) => void {
-  const vehicleIds = collectUniqueIds(catalog.vehicles);
-  const farmIds = collectUniqueIds(catalog.farms);
-  const fieldIds = collectUniqueIds(catalog.fields);
+  const vehicleIds = collectUniqueIds(masterData.vehicles);
+  const farmIds = collectUniqueIds(masterData.farms);
+  const fieldIds = collectUniqueIds(masterData.fields);
   const operationIds: IdSet = new Set();
 
   return record => {

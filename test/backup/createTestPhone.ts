@@ -1,9 +1,7 @@
-import {
-  listOperationIds,
-  listRecordsByIds,
-  readCatalog,
-} from '../../database/backupQueries';
+import {listOperationIds, listRecordsByIds} from '../../database/backupQueries';
 import type {Database} from '../../database/connection';
+import {listTombstones} from '../../database/deletedOperationRepository';
+import {readMasterData} from '../../database/masterDataQueries';
 import {
   BRITISH_LOCALE,
   createFakeServices,
@@ -61,7 +59,8 @@ export function wrapTestPhone(services: FakeServices, database: Database) {
         ([path]) => !path.startsWith(TEMPORARY_DIRECTORY),
       );
       return {
-        ...(await readCatalog(database)),
+        ...(await readMasterData(database)),
+        tombstones: await listTombstones(database),
         records: await readRecords(),
         files: Object.fromEntries(files),
         schemaNames: await database.execute(

@@ -1,9 +1,10 @@
-import type {Catalog, StoredState} from '../../database/backupQueries';
+import type {StoredState} from '../../database/backupQueries';
 import type {Farm, Field} from '../../models/farm';
+import type {MasterData} from '../../models/masterData';
 import type {Vehicle} from '../../models/vehicle';
 import {mergeFarms, mergeFields, type RowMerge} from './mergeFarms';
 
-export interface CatalogMerge {
+export interface MasterDataMerge {
   /** The vehicles to insert or update. */
   changedVehicles: Vehicle[];
   farms: RowMerge<Farm>;
@@ -12,11 +13,11 @@ export interface CatalogMerge {
 
 /** Vehicles match by id only: two trailers can agree in every other column. */
 function listChangedVehicles(
-  archived: Catalog,
+  archived: MasterData,
   stored: StoredState,
 ): Vehicle[] {
   const updatedAtById = new Map(
-    stored.catalog.vehicles.map(({id, updatedAt}) => [id, updatedAt]),
+    stored.masterData.vehicles.map(({id, updatedAt}) => [id, updatedAt]),
   );
   const activeOperation = [...stored.operations.values()].find(
     ({status}) => status === 'active',
@@ -31,23 +32,23 @@ function listChangedVehicles(
     );
 }
 
-export function mergeCatalog(
-  archived: Catalog,
+export function mergeMasterData(
+  archived: MasterData,
   stored: StoredState,
-): CatalogMerge {
-  const farms = mergeFarms(archived, stored.catalog);
+): MasterDataMerge {
+  const farms = mergeFarms(archived, stored.masterData);
   return {
     changedVehicles: listChangedVehicles(archived, stored),
     farms,
-    fields: mergeFields(archived, stored.catalog, farms.idMap),
+    fields: mergeFields(archived, stored.masterData, farms.idMap),
   };
 }
 
-export function countCatalogChanges({
+export function countMasterDataChanges({
   changedVehicles,
   farms,
   fields,
-}: CatalogMerge): number {
+}: MasterDataMerge): number {
   return (
     changedVehicles.length +
     farms.changedRows.length +
