@@ -13,7 +13,7 @@ import {classifySide, confirmSide, type SideState} from './sideDetection';
 
 const MIN_COUNT_INTERVAL_MS = 60_000;
 
-const COUNTED_EVENT_TYPES: Record<OperationMode, ZoneEvent['type']> = {
+export const COUNTED_EVENT_TYPES: Record<OperationMode, ZoneEvent['type']> = {
   spreading: 'exit',
   harvesting: 'enter',
 };

@@ -1,4 +1,6 @@
 import type {TFunction} from 'i18next';
+import {isPausedAt} from '../../counting/pauseTime';
+import {COUNTED_EVENT_TYPES} from '../../counting/processFix';
 import type {OperationRecord} from '../../models/operationRecord';
 import {getEventGeoUri, type ZoneEvent} from '../../models/zoneEvent';
 import {formatCorrectionCause} from '../../utils/correctionTexts';
@@ -24,12 +26,6 @@ import type {CrossingsItem} from './timeline';
 
 const EVENT_CELL_COLUMNS: Column[] = [{widthPt: QR_CODE_SIZE_PT}, {}];
 
-function isDuringPause({at}: ZoneEvent, {pauses}: OperationRecord): boolean {
-  return pauses.some(
-    ({startedAt, endedAt}) => at >= startedAt && at <= (endedAt ?? Infinity),
-  );
-}
-
 /** Explains why a crossing in the counting direction is not a load. */
 function createStatus(
   event: ZoneEvent,
@@ -43,11 +39,13 @@ function createStatus(
       createText('caption', formatCorrectionCause({cause: removal.cause}, t)),
     );
   }
-  const countedType = record.operation.mode === 'spreading' ? 'exit' : 'enter';
+  const countedType = COUNTED_EVENT_TYPES[record.operation.mode];
   if (event.counted || event.type !== countedType) {
     return EMPTY_BLOCK;
   }
-  const key = isDuringPause(event, record) ? 'notCountedInPause' : 'notCounted';
+  const key = isPausedAt(record.pauses, event.at)
+    ? 'notCountedInPause'
+    : 'notCounted';
   return createText('mark', t(`pdf.events.${key}`));
 }
 

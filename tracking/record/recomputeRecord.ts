@@ -1,5 +1,5 @@
-import {sumBy} from 'es-toolkit/math/sumBy';
 import type {TFunction} from 'i18next';
+import {getPausedMs} from '../../counting/pauseTime';
 import {listLoads} from '../../models/loads';
 import type {Operation} from '../../models/operation';
 import type {OperationRecord} from '../../models/operationRecord';
@@ -18,14 +18,12 @@ export function getNextUpdatedAt(operation: Operation, nowMs: number): number {
 }
 
 function getPausedDurationMs({operation, pauses}: OperationRecord): number {
-  return sumBy(pauses, pause => {
-    const startedAt = Math.max(pause.startedAt, operation.startedAt);
-    const endedAt = Math.min(
-      pause.endedAt ?? pause.startedAt,
-      operation.endedAt ?? Infinity,
-    );
-    return Math.max(0, endedAt - startedAt);
-  });
+  const closedPauses = pauses.filter(pause => pause.endedAt !== null);
+  return getPausedMs(
+    closedPauses,
+    operation.startedAt,
+    operation.endedAt ?? Infinity,
+  );
 }
 
 /** Derives the operation's totals from its child rows. It follows every edit. */
