@@ -22,19 +22,31 @@ test('signals the target once, when it is reached', async () => {
   ]);
 });
 
-test('reminds of a pause on entering the zone, until it ends', async () => {
-  const app = await startTestOperation();
-  await app.vehicle.driveCycles(1);
-  await app.tracker.setPaused(true);
+describe('the pause reminder', () => {
+  async function enterZoneWhilePaused() {
+    const app = await startTestOperation();
+    await app.vehicle.driveCycles(1);
+    await app.tracker.setPaused(true);
+    await app.vehicle.visitZone();
+    return app;
+  }
 
-  await app.vehicle.visitZone();
-  expect(app.notificationService.displayed.get('reminder')?.title).toBe(
-    'Counting is paused',
-  );
+  test('appears on entering the zone', async () => {
+    const app = await enterZoneWhilePaused();
 
-  await app.tracker.setPaused(false);
-  await flushPromises();
-  expect(app.notificationService.displayed.has('reminder')).toBe(false);
+    expect(app.notificationService.displayed.get('reminder')?.title).toBe(
+      'Counting is paused',
+    );
+  });
+
+  test('disappears when the pause ends', async () => {
+    const app = await enterZoneWhilePaused();
+
+    await app.tracker.setPaused(false);
+    await flushPromises();
+
+    expect(app.notificationService.displayed.has('reminder')).toBe(false);
+  });
 });
 
 test('reminds once, two hours after the last load', async () => {

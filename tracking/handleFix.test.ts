@@ -63,13 +63,20 @@ test('counts once when fixes are delivered without being awaited', async () => {
   expect(events).toMatchObject([{countNo: 1, at: fixes[4]?.at}]);
 });
 
-test('requests the saver profile on the road and the precise one near the zone', async () => {
+test('requests the saver profile on the road', async () => {
   const app = await startTestOperation();
 
   await app.vehicle.visitField();
+
   expect(app.locationSource.request?.profile).toBe('saver');
+});
+
+test('returns to the precise profile near the zone without a restart', async () => {
+  const app = await startTestOperation();
+  await app.vehicle.visitField();
 
   await app.vehicle.driveTo(300);
+
   expect(app.locationSource.request?.profile).toBe('precise');
   expect(app.locationSource.startCount).toBe(1);
 });

@@ -120,18 +120,33 @@ describe('saveReview', () => {
   });
 });
 
-test('resolveEndedFinding reverses a finding and applies it again', async () => {
-  const app = await startTestOperation();
-  await app.vehicle.driveCycles(5);
-  await app.vehicle.driveTo(-400);
-  const id = await app.tracker.endOperation();
-  const [finding] = reviewLoads(await app.readRecord(id));
+describe('resolveEndedFinding', () => {
+  /** Five loads, and a sixth count that the load review has removed. */
+  async function endAfterDriveThrough() {
+    const app = await startTestOperation();
+    await app.vehicle.driveCycles(5);
+    await app.vehicle.driveTo(-400);
+    const id = await app.tracker.endOperation();
+    const [finding] = reviewLoads(await app.readRecord(id));
+    return {app, id, findingKey: finding!.findingKey};
+  }
 
-  await resolveEndedFinding(app, id, finding!.findingKey, false);
-  expect((await app.readRecord(id)).operation.finalCount).toBe(6);
+  test('reverses an applied finding', async () => {
+    const {app, id, findingKey} = await endAfterDriveThrough();
 
-  await resolveEndedFinding(app, id, finding!.findingKey, true);
-  expect((await app.readRecord(id)).operation.finalCount).toBe(5);
+    await resolveEndedFinding(app, id, findingKey, false);
+
+    expect((await app.readRecord(id)).operation.finalCount).toBe(6);
+  });
+
+  test('applies a reversed finding again', async () => {
+    const {app, id, findingKey} = await endAfterDriveThrough();
+    await resolveEndedFinding(app, id, findingKey, false);
+
+    await resolveEndedFinding(app, id, findingKey, true);
+
+    expect((await app.readRecord(id)).operation.finalCount).toBe(5);
+  });
 });
 
 describe('updateOperation', () => {
