@@ -1,9 +1,11 @@
 import {execFileSync} from 'node:child_process';
 import {mkdirSync, readFileSync, statSync} from 'node:fs';
-import {relative} from 'node:path';
+import {dirname, relative} from 'node:path';
 import {runReactNativeCli, type Platform} from './reactNativeCli';
 
 const OUTPUT_DIRECTORY = 'build/bundle';
+const DEVELOPMENT_SOURCE =
+  /^(dev|test|node_modules\/(react-native-web|sql\.js))\//;
 
 const HERMES_COMPILERS: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',
@@ -42,23 +44,39 @@ function readSourcePaths(sourceMapPath: string): string[] {
   return sources.map(source => relative('.', source));
 }
 
-/** Bundles index.js with the options that Gradle and Xcode use for a release. */
+export function isDevelopmentSource(sourcePath: string): boolean {
+  return DEVELOPMENT_SOURCE.test(sourcePath);
+}
+
+/**
+ * Runs Metro with the options that Gradle and Xcode use for a release. The
+ * source map is `${outputPath}.map`.
+ */
+export function bundleJavaScript(
+  entryPath: string,
+  platform: Platform,
+  outputPath: string,
+): void {
+  const outputDirectory = dirname(outputPath);
+  mkdirSync(outputDirectory, {recursive: true});
+  runReactNativeCli([
+    'bundle',
+    `--entry-file=${entryPath}`,
+    `--platform=${platform}`,
+    '--dev=false',
+    '--minify=false',
+    `--bundle-output=${outputPath}`,
+    `--sourcemap-output=${outputPath}.map`,
+    `--assets-dest=${outputDirectory}/${platform}-assets`,
+  ]);
+}
+
 export function buildReleaseBundle(platform: Platform): ReleaseBundle {
   const javascriptPath = `${OUTPUT_DIRECTORY}/${platform}.js`;
   const sourceMapPath = `${javascriptPath}.map`;
   const bytecodePath = `${OUTPUT_DIRECTORY}/${platform}.hbc`;
 
-  mkdirSync(OUTPUT_DIRECTORY, {recursive: true});
-  runReactNativeCli([
-    'bundle',
-    '--entry-file=index.js',
-    `--platform=${platform}`,
-    '--dev=false',
-    '--minify=false',
-    `--bundle-output=${javascriptPath}`,
-    `--sourcemap-output=${sourceMapPath}`,
-    `--assets-dest=${OUTPUT_DIRECTORY}/${platform}-assets`,
-  ]);
+  bundleJavaScript('index.js', platform, javascriptPath);
   compileToBytecode(javascriptPath, bytecodePath);
 
   return {

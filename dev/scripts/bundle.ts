@@ -1,17 +1,12 @@
 import assert from 'node:assert/strict';
 import {PLATFORMS} from '../native/reactNativeCli';
-import {buildReleaseBundle} from '../native/releaseBundle';
-
-const DEVELOPMENT_SOURCE =
-  /^(dev|test|node_modules\/(react-native-web|sql\.js))\//;
+import {buildReleaseBundle, isDevelopmentSource} from '../native/releaseBundle';
 
 for (const platform of PLATFORMS) {
   const {bytecodePath, bytecodeSizeBytes, sourcePaths} =
     buildReleaseBundle(platform);
 
-  const developmentPaths = sourcePaths.filter(path =>
-    DEVELOPMENT_SOURCE.test(path),
-  );
+  const developmentPaths = sourcePaths.filter(isDevelopmentSource);
   assert(
     developmentPaths.length === 0,
     `The ${platform} bundle contains development code: ${developmentPaths.join(', ')}`,
