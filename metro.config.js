@@ -3,14 +3,17 @@ const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 const defaultConfig = getDefaultConfig(__dirname);
 const {assetExts, sourceExts} = defaultConfig.resolver;
 
-// SVG files are imported as components.
 module.exports = mergeConfig(defaultConfig, {
   transformer: {
+    // SVG files are imported as components.
     babelTransformerPath:
       require.resolve('react-native-svg-transformer/react-native'),
   },
   resolver: {
     assetExts: assetExts.filter(extension => extension !== 'svg'),
     sourceExts: [...sourceExts, 'svg'],
+    // Without `module`, @hookform/resolvers/zod resolves to its CommonJS build,
+    // which adds a second copy of react-hook-form to the bundle.
+    resolverMainFields: ['react-native', 'browser', 'module', 'main'],
   },
 });
