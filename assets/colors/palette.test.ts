@@ -1,6 +1,7 @@
 import {darkColors, lightColors, mapColors, type ColorRole} from './palette';
 
 const MIN_TEXT_CONTRAST = 4.5;
+const MIN_CONTROL_CONTRAST = 3;
 
 const TEXT_ROLES_BY_BACKGROUND: [ColorRole, ColorRole[]][] = [
   ['header', ['onHeader', 'counter']],
@@ -43,6 +44,12 @@ describe.each([
   ['light', lightColors],
   ['dark', darkColors],
 ])('%s theme', (_, colors) => {
+  test('the outline of an input has enough contrast', () => {
+    expect(
+      getContrast(colors.inputBorder, colors.surface),
+    ).toBeGreaterThanOrEqual(MIN_CONTROL_CONTRAST);
+  });
+
   test.each(PAIRS)('%s on %s has enough contrast', (text, background) => {
     expect(
       getContrast(colors[text], colors[background]),

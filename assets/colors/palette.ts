@@ -27,6 +27,8 @@ export const lightColors = {
   text: '#12262F',
   textMuted: '#51666F',
   border: '#DAE3E6',
+  /** The outline of an input, which must stay visible in sunlight. */
+  inputBorder: '#7F929A',
   success: '#1B7038',
   successBackground: '#E1F4E6',
   warning: '#7A4B00',
@@ -58,6 +60,7 @@ export const darkColors: Colors = {
   text: '#E8F1F3',
   textMuted: '#9DB2BA',
   border: '#263B43',
+  inputBorder: '#5D757E',
   success: '#7BD99A',
   successBackground: '#14361F',
   warning: '#FFCB66',

@@ -25,7 +25,7 @@ export function SwitchRow({label, value, onChange}: SwitchRowProps) {
       <View aria-hidden style={styles.indicator}>
         <Switch
           value={value}
-          trackColor={{false: colors.textMuted, true: colors.primary}}
+          trackColor={{false: colors.inputBorder, true: colors.primary}}
           thumbColor={colors.onHeader}
         />
       </View>

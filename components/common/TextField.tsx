@@ -25,7 +25,7 @@ export function TextField({
   const colors = useColors();
   const themeName = useThemeName();
   const [isFocused, setIsFocused] = useState(false);
-  const validBorderColor = isFocused ? colors.primary : colors.border;
+  const validBorderColor = isFocused ? colors.primary : colors.inputBorder;
   const borderColor = errorMessage ? colors.danger : validBorderColor;
 
   return (
@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 8,
     paddingHorizontal: 14,
-    borderWidth: 1.5,
+    borderWidth: 1,
     borderRadius: CONTROL_RADIUS,
   },
   // No lineHeight: on iOS it shifts the text of a single-line input.

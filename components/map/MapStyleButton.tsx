@@ -12,8 +12,17 @@ const STATE_ICONS = {
   grid: Grid3x3,
 };
 
+interface MapStyleButtonProps {
+  isImageryLoaded: boolean;
+  /** Without its label the button covers less of the map. */
+  isLabelShown: boolean;
+}
+
 /** Names what the map shows, and switches between imagery and the grid. */
-export function MapStyleButton({isImageryLoaded}: {isImageryLoaded: boolean}) {
+export function MapStyleButton({
+  isImageryLoaded,
+  isLabelShown,
+}: MapStyleButtonProps) {
   const {t} = useLocalization();
   const isGrid = useSettings().mapStyle === 'grid';
   const updateSettings = useUpdateSettings();
@@ -23,17 +32,20 @@ export function MapStyleButton({isImageryLoaded}: {isImageryLoaded: boolean}) {
 
   return (
     <Touchable
+      aria-label={t(`map.${state}`)}
       accessibilityHint={t(isGrid ? 'map.showImagery' : 'map.showGrid')}
       onPress={() => updateSettings({mapStyle: isGrid ? 'satellite' : 'grid'})}
       style={styles.button}>
       <View style={styles.chip}>
         <StateIcon color={mapColors.label} size={17} />
-        <AppText
-          variant="label"
-          maxFontSizeMultiplier={1.2}
-          style={styles.label}>
-          {t(`map.${state}`)}
-        </AppText>
+        {isLabelShown && (
+          <AppText
+            variant="label"
+            maxFontSizeMultiplier={1.2}
+            style={styles.label}>
+            {t(`map.${state}`)}
+          </AppText>
+        )}
       </View>
     </Touchable>
   );

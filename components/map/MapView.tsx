@@ -25,6 +25,7 @@ export function MapView({viewport, children, ...layerProps}: MapViewProps) {
   const {mapStyle} = useSettings();
   const [size, setSize] = useState(INITIAL_SIZE);
   const [isImageryLoaded, setIsImageryLoaded] = useState(false);
+  const isPannable = layerProps.onPan !== undefined;
   const camera = fitCamera(viewport, size);
 
   if (isImageryLoaded && mapStyle === 'grid') {
@@ -58,9 +59,14 @@ export function MapView({viewport, children, ...layerProps}: MapViewProps) {
       )}
       <MapLegend
         camera={camera}
-        coordinates={layerProps.onPan ? camera.center : layerProps.driver}
+        coordinates={isPannable ? camera.center : layerProps.driver}
       />
-      {SatelliteMap && <MapStyleButton isImageryLoaded={isImageryLoaded} />}
+      {SatelliteMap && (
+        <MapStyleButton
+          isImageryLoaded={isImageryLoaded}
+          isLabelShown={isPannable}
+        />
+      )}
       {children}
     </View>
   );

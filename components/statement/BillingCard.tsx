@@ -63,7 +63,7 @@ export function BillingCard({operations}: {operations: Operation[]}) {
             <AppText variant="figure">{formatCharges(charges)}</AppText>
           </View>
         )}
-        {charges.length > 0 && unpricedCount > 0 && (
+        {operations.some(({price}) => price !== null) && unpricedCount > 0 && (
           <AppText variant="label" color="warning">
             {t('statement.unpriced', {count: unpricedCount})}
           </AppText>

@@ -100,10 +100,32 @@ async function captureInterruptions(app: ScreenshotPage) {
   await app.captureScrolled('detail-corrected');
 }
 
+async function captureZoneSuggestion(app: ScreenshotPage) {
+  await app.goBack();
+  await app.tapText('Long Acre');
+  await app.tap('operate.repeat.start');
+  await app.runControl(({simulation, driveCycles}) => {
+    driveCycles(4, {stopOffsetM: 40, stopDurationMs: 200_000});
+    driveCycles(3, {
+      stopOffsetM: 60,
+      stopDurationMs: 200_000,
+      endsInZone: false,
+    });
+    return simulation.skipAhead();
+  });
+  await app.tapText(app.t('live.findings.notice', {count: 2}));
+  await app.capture('live-zone-suggestion');
+  await app.tap('common.close');
+  await app.tap('live.end');
+  await app.tap('review.finding.add.reverse');
+  await app.captureScrolled('review-added-loads');
+}
+
 export async function captureCounting(app: ScreenshotPage) {
   await app.runControl(controls => controls.loadSampleData());
   await captureSetup(app);
   await captureLive(app);
   await captureFindings(app);
   await captureInterruptions(app);
+  await captureZoneSuggestion(app);
 }

@@ -1,11 +1,18 @@
 import type {ScreenshotPage} from '../ScreenshotPage';
 
+/** Any image stands in for a photo. */
+const PHOTO_PATH =
+  'ios/Tallygate/Images.xcassets/AppIcon.appiconset/AppIcon.png';
+
 async function captureDays(app: ScreenshotPage) {
   await app.tap('days.title', 'tab');
   await app.captureScrolled('days');
   await app.tap('days.enterByHand');
   await app.captureScrolled('manual-operation');
-  await app.goBack();
+  await app.tap('common.save');
+  await app.capture('detail-manual');
+  await app.tap('detail.delete.button');
+  await app.tap('common.delete');
   await app.tap('days.today');
   await app.capture('daily-overview');
   await app.tapText('Long Acre');
@@ -35,6 +42,11 @@ async function captureStatement(app: ScreenshotPage) {
   await app.tap('statement.markBilled.confirm');
   await app.tap('statement.periods.custom', 'radio');
   await app.capture('statement-billed');
+  await app.tapText('Long Acre');
+  await app.tap('detail.editCount');
+  await app.capture('detail-edit-billed');
+  await app.tap('common.cancel');
+  await app.goBack();
   await app.tapText('Oakridge Farm');
   await app.tap('statement.allFarms', 'radio');
   await app.capture('statement-all-farms');
@@ -45,21 +57,33 @@ async function captureStatement(app: ScreenshotPage) {
   await app.goBack();
 }
 
-async function captureMasterData(app: ScreenshotPage) {
+async function captureVehicles(app: ScreenshotPage) {
   await app.tap('vehicles.title', 'tab');
   await app.capture('vehicles');
+  await app.tapText('Claas');
+  await app.pickFile('vehicles.photo.library', PHOTO_PATH);
+  await app.capture('vehicle-photo');
+  await app.tap('vehicles.delete.button');
+  await app.capture('vehicle-delete');
+  await app.tap('common.delete');
   await app.tapText('Zunhammer');
   await app.captureScrolled('vehicle-edit');
   await app.goBack();
   await app.tapText(app.t('vehicles.archived.link', {archivedCount: 1}));
   await app.capture('vehicles-archived');
   await app.goBack();
+}
+
+async function captureFarms(app: ScreenshotPage) {
   await app.tap('farms.title', 'tab');
   await app.capture('farms');
   await app.tapText('Oakridge Farm');
   await app.capture('farm');
   await app.tapText('Long Acre');
   await app.capture('field-edit');
+  await app.tap('farms.deleteField.button');
+  await app.capture('field-delete');
+  await app.tap('common.cancel');
   await app.goBack();
   await app.tap('farms.editFarm');
   await app.capture('farm-edit');
@@ -118,7 +142,8 @@ export async function captureOffice(app: ScreenshotPage) {
   await app.runControl(controls => controls.loadSampleData());
   await captureDays(app);
   await captureStatement(app);
-  await captureMasterData(app);
+  await captureVehicles(app);
+  await captureFarms(app);
   await captureSettings(app);
   await captureRestore(app);
 }
