@@ -94,18 +94,20 @@ function closeVisit(
   };
 }
 
-/** Continues the last visit if only the position had left; otherwise null. */
+/** Continues the last visit if the vehicle has made no trip since; otherwise null. */
 function reopenVisit(
   history: VisitHistory,
   {fix, transition}: Waypoint,
-  {minTripMs}: ReviewThresholds,
+  {minTripMs, minFieldWorkMs}: ReviewThresholds,
 ): VisitHistory | null {
   const lastVisit = history.closedVisits.at(-1);
   if (!lastVisit?.endedAt) {
     return null;
   }
   const isJumpBack = lastVisit.departure === 'jump' && transition === 'jump';
-  if (!isJumpBack && Math.abs(fix.at - lastVisit.endedAt) >= minTripMs) {
+  // A zone edit can take in a vehicle that has just left with its load.
+  const minAbsenceMs = transition === 'setup' ? minFieldWorkMs : minTripMs;
+  if (!isJumpBack && Math.abs(fix.at - lastVisit.endedAt) >= minAbsenceMs) {
     return null;
   }
   return {

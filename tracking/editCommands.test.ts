@@ -141,6 +141,23 @@ describe('changeZone', () => {
     });
   });
 
+  test('saves a load once if the larger zone takes the departing vehicle in', async () => {
+    const app = await startTestOperation();
+    await app.vehicle.driveCycles(4);
+    await app.vehicle.visitZone();
+    await app.vehicle.driveTo(115);
+    await app.vehicle.standStill(MINUTE_MS);
+
+    await app.tracker.changeZone({...ZONE, radiusM: 150});
+    await app.vehicle.visitField();
+    await app.tracker.endOperation();
+
+    expect((await app.readRecord(app.operationId)).operation).toMatchObject({
+      autoCount: 6,
+      finalCount: 5,
+    });
+  });
+
   test('rejects a radius out of range', async () => {
     const {tracker} = await startTestOperation();
 
