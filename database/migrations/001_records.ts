@@ -133,7 +133,7 @@ export const records = [
 
   `CREATE TABLE gps_log (
     id INTEGER PRIMARY KEY,
-    operationId TEXT REFERENCES operations ON DELETE CASCADE,
+    operationId TEXT,
     type TEXT NOT NULL CHECK (type IN ('fix', 'restart')),
     lat REAL,
     lon REAL,
@@ -145,6 +145,10 @@ export const records = [
     at INTEGER NOT NULL
   )`,
   'CREATE INDEX gps_log_by_operation ON gps_log (operationId)',
+  // With a foreign key instead, SQLite would clear the log row by row.
+  `CREATE TRIGGER delete_operation_log AFTER DELETE ON operations BEGIN
+    DELETE FROM gps_log WHERE operationId = OLD.id;
+  END`,
 
   `CREATE TABLE tracker_state (
     id INTEGER PRIMARY KEY CHECK (id = 1),
