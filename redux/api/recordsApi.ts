@@ -4,8 +4,7 @@ import {
   fakeBaseQuery,
   type BaseQueryApi,
 } from '@reduxjs/toolkit/query/react';
-import {listFarms} from '../../database/farmRepository';
-import {listFields} from '../../database/fieldRepository';
+import {readMasterData} from '../../database/masterDataQueries';
 import {
   hasVehicleOperations,
   listLatestDays,
@@ -17,7 +16,6 @@ import {
   listRecentOperations,
   type OperationFilter,
 } from '../../database/operationRepository';
-import {listVehicles} from '../../database/vehicleRepository';
 import type {LocalDate} from '../../models/localDate';
 import type {OperationGroup} from '../../models/totals';
 import {isBackupOverdue} from '../../reports/backup/backupReminder';
@@ -55,11 +53,7 @@ export const recordsApi = createApi({
     /** Vehicles, farms and fields are few, so every screen shares one copy. */
     getMasterData: build.query({
       providesTags: ['Vehicle', 'Farm'],
-      queryFn: toQueryFn(async ({database}) => ({
-        vehicles: await listVehicles(database),
-        farms: await listFarms(database),
-        fields: await listFields(database),
-      })),
+      queryFn: toQueryFn(({database}) => readMasterData(database)),
     }),
     hasVehicleOperations: build.query({
       providesTags: ['Operation'],
@@ -114,14 +108,47 @@ export const recordsApi = createApi({
   }),
 });
 
+interface QueryState<Data> {
+  data?: Data;
+  currentData?: Data;
+  isError: boolean;
+}
+
+function omitFetchStatus<Data>({data, currentData, isError}: QueryState<Data>) {
+  return {data, currentData, isError};
+}
+
+// Every write refetches the queries of the tabs, which stay mounted. Without the
+// fetch status in its result, a tab renders only if its records changed.
+
+export const useGetMasterDataQuery = () =>
+  recordsApi.useGetMasterDataQuery(undefined, {
+    selectFromResult: omitFetchStatus,
+  });
+
+export const useListDaysInfiniteQuery = () =>
+  recordsApi.useListDaysInfiniteQuery(undefined, {
+    selectFromResult: omitFetchStatus,
+  });
+
+export const useListOperationsQuery = (filter: OperationFilter) =>
+  recordsApi.useListOperationsQuery(filter, {
+    selectFromResult: omitFetchStatus,
+  });
+
+export const useListRecentOperationsQuery = () =>
+  recordsApi.useListRecentOperationsQuery(undefined, {
+    selectFromResult: omitFetchStatus,
+  });
+
+export const useListUnbilledTotalsQuery = () =>
+  recordsApi.useListUnbilledTotalsQuery(undefined, {
+    selectFromResult: omitFetchStatus,
+  });
+
 export const {
-  useGetMasterDataQuery,
   useGetOperationRecordQuery,
   useHasVehicleOperationsQuery,
   useIsBackupOverdueQuery,
-  useListDaysInfiniteQuery,
-  useListOperationsQuery,
-  useListRecentOperationsQuery,
-  useListUnbilledTotalsQuery,
   useReadGpsLogQuery,
 } = recordsApi;
