@@ -89,3 +89,12 @@ export interface OperationSetup extends OperationDetails {
 export function isManualOperation(operation: Operation): boolean {
   return operation.zone === null;
 }
+
+export function isBilled(operation: Operation): boolean {
+  return operation.billedAt !== null;
+}
+
+/** True until the count is accepted, by saving End Review or by billing it. */
+export function isUnchecked(operation: Operation): boolean {
+  return operation.savedAt === null && !isBilled(operation);
+}

@@ -22,10 +22,6 @@ export function getPeriodRange(period: Period, today: LocalDate): DateRange {
   return {startDate: toLocalDate(start), endDate: toLocalDate(end)};
 }
 
-export function isBilled(operation: Operation): boolean {
-  return operation.billedAt !== null;
-}
-
 /** Groups the operations that share a vehicle, a unit and a price. */
 export function groupByPrice(operations: Operation[]): OperationGroup[] {
   return groupOperations(operations, ({vehicleId, capacity, price}) =>

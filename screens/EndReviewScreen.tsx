@@ -18,7 +18,7 @@ import {useReviewForm} from '../components/review/useReviewForm';
 import {WarningList} from '../components/review/WarningList';
 import {reviewLoads} from '../counting/reviewLoads';
 import {findEarlierEnd} from '../models/forgottenEnd';
-import {isManualOperation} from '../models/operation';
+import {isManualOperation, isUnchecked} from '../models/operation';
 import type {OperationRecord} from '../models/operationRecord';
 import type {ScreenProps} from '../navigation/routes';
 import {
@@ -72,7 +72,7 @@ function ReviewContent({
   const disableGuard = useDiscardGuard(form.isCountChanged || isEndedEarlier);
   const {continueOperation} = useStartOperation(disableGuard);
   const earlierEndAt = findEarlierEnd(record);
-  const isFirstSave = operation.savedAt === null;
+  const isFirstSave = isUnchecked(operation);
 
   async function saveOperation() {
     const endedAt = isEndedEarlier && earlierEndAt ? earlierEndAt : undefined;

@@ -1,13 +1,11 @@
 import {Button} from '../components/common/Button';
 import {Card} from '../components/common/Card';
 import {FormTextField} from '../components/common/FormTextField';
-import {Trash2} from '../components/common/icons';
 import {QueryResult} from '../components/common/QueryResult';
 import {Screen, ScreenContent, ScreenFooter} from '../components/common/Screen';
-import {useConfirm} from '../components/dialogs/useConfirm';
+import {DeleteButton} from '../components/dialogs/DeleteButton';
 import {useFarmForm} from '../components/farms/useFarmForm';
 import {useDiscardGuard} from '../components/hooks/useDiscardGuard';
-import {useTask} from '../components/hooks/useTask';
 import type {Farm} from '../models/farm';
 import {
   findById,
@@ -50,8 +48,6 @@ function FarmForm({
 }: ScreenProps<'FarmEdit'> & {masterData: MasterData}) {
   const {t} = useLocalization();
   const dispatch = useAppDispatch();
-  const confirm = useConfirm();
-  const {runTask} = useTask();
   const {data: unbilledTotals = []} = useListUnbilledTotalsQuery();
   const farm = findById(masterData.farms, route.params.farmId);
   const {control, hasChanges, submitForm} = useFarmForm(
@@ -65,23 +61,19 @@ function FarmForm({
     navigation.popTo('FarmDetail', {farmId});
   }
 
-  async function deleteIfConfirmed({id, name}: Farm) {
+  function describeDeletion({id, name}: Farm) {
     const count = listFieldsOfFarm(masterData, id).length;
     const hasUnbilled = unbilledTotals.some(totals => totals.farmId === id);
-    const consequence = t(
-      hasUnbilled ? 'farms.deleteFarm.unbilled' : 'farms.recordsKeepNames',
-    );
-    const isConfirmed = await confirm({
-      title: t('farms.deleteFarm.title'),
-      message: `${t('farms.deleteFarm.message', {name, count})} ${consequence}`,
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await dispatch(deleteFarm(id));
-      disableGuard();
-      navigation.popToTop();
-    }
+    return [
+      t('farms.deleteFarm.message', {name, count}),
+      t(hasUnbilled ? 'farms.deleteFarm.unbilled' : 'farms.recordsKeepNames'),
+    ].join(' ');
+  }
+
+  async function deleteAndClose(farmId: string) {
+    await dispatch(deleteFarm(farmId));
+    disableGuard();
+    navigation.popToTop();
   }
 
   return (
@@ -104,11 +96,11 @@ function FarmForm({
           />
         </Card>
         {farm && (
-          <Button
-            variant="dangerSecondary"
-            icon={Trash2}
+          <DeleteButton
             label={t('farms.deleteFarm.button')}
-            onPress={() => runTask(() => deleteIfConfirmed(farm))}
+            question={t('farms.deleteFarm.title')}
+            consequence={describeDeletion(farm)}
+            onDelete={() => deleteAndClose(farm.id)}
           />
         )}
       </ScreenContent>

@@ -1,14 +1,12 @@
 import {Button} from '../components/common/Button';
 import {Card} from '../components/common/Card';
 import {FormTextField} from '../components/common/FormTextField';
-import {Trash2} from '../components/common/icons';
 import {QueryResult} from '../components/common/QueryResult';
 import {Screen, ScreenContent, ScreenFooter} from '../components/common/Screen';
-import {useConfirm} from '../components/dialogs/useConfirm';
+import {DeleteButton} from '../components/dialogs/DeleteButton';
 import {FieldInputs} from '../components/farms/FieldInputs';
 import {useFieldForm} from '../components/farms/useFieldForm';
 import {useDiscardGuard} from '../components/hooks/useDiscardGuard';
-import {useTask} from '../components/hooks/useTask';
 import type {Field} from '../models/farm';
 import {findById, listFieldsOfFarm} from '../models/masterData';
 import type {ScreenProps} from '../navigation/routes';
@@ -51,8 +49,6 @@ interface FieldFormProps {
 function FieldForm({fieldsOfFarm, farmId, field, onDone}: FieldFormProps) {
   const {t} = useLocalization();
   const dispatch = useAppDispatch();
-  const confirm = useConfirm();
-  const {runTask} = useTask();
   const {control, hasChanges, submitForm} = useFieldForm(
     fieldsOfFarm,
     field ?? {farmId},
@@ -64,17 +60,9 @@ function FieldForm({fieldsOfFarm, farmId, field, onDone}: FieldFormProps) {
     onDone();
   }
 
-  async function deleteIfConfirmed({id, name}: Field) {
-    const isConfirmed = await confirm({
-      title: t('farms.deleteField.title'),
-      message: `${t('farms.deleteField.message', {name})} ${t('farms.recordsKeepNames')}`,
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await dispatch(deleteField(id));
-      closeForm();
-    }
+  async function deleteAndClose(fieldId: string) {
+    await dispatch(deleteField(fieldId));
+    closeForm();
   }
 
   return (
@@ -91,11 +79,14 @@ function FieldForm({fieldsOfFarm, farmId, field, onDone}: FieldFormProps) {
           />
         </Card>
         {field && (
-          <Button
-            variant="dangerSecondary"
-            icon={Trash2}
+          <DeleteButton
             label={t('farms.deleteField.button')}
-            onPress={() => runTask(() => deleteIfConfirmed(field))}
+            question={t('farms.deleteField.title')}
+            consequence={[
+              t('farms.deleteField.message', {name: field.name}),
+              t('farms.recordsKeepNames'),
+            ].join(' ')}
+            onDelete={() => deleteAndClose(field.id)}
           />
         )}
       </ScreenContent>

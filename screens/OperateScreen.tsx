@@ -19,6 +19,7 @@ import {
   listVehiclesInUse,
   type MasterData,
 } from '../models/masterData';
+import {isUnchecked} from '../models/operation';
 import {
   findDefaultVehicle,
   findRepeatableOperation,
@@ -85,9 +86,7 @@ function OperateContent({masterData}: {masterData: MasterData}) {
     masterData,
     recentOperations,
   );
-  const uncheckedOperation = recentOperations.find(
-    operation => operation.savedAt === null,
-  );
+  const uncheckedOperation = recentOperations.find(isUnchecked);
 
   if (!vehicle) {
     return (

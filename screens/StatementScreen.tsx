@@ -16,7 +16,8 @@ import {OperationRow} from '../components/records/OperationRow';
 import {RangeSelector} from '../components/statement/RangeSelector';
 import {StatementSummary} from '../components/statement/StatementSummary';
 import {findById} from '../models/masterData';
-import {getPeriodRange, isBilled} from '../models/statement';
+import {isBilled} from '../models/operation';
+import {getPeriodRange} from '../models/statement';
 import type {ScreenProps} from '../navigation/routes';
 import {
   useGetMasterDataQuery,

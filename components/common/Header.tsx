@@ -39,7 +39,7 @@ export function Header({title, description, onBack, accessory}: HeaderProps) {
           <AppText
             role="heading"
             variant={
-              title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'
+              title.length > MAX_LARGE_TITLE_LENGTH ? 'titleSmall' : 'title'
             }
             color="onHeader">
             {title}

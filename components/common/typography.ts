@@ -25,6 +25,7 @@ export const typography = StyleSheet.create({
   figure: {...display, ...tabular, fontSize: 26, lineHeight: 32},
   figureSmall: {...display, ...tabular, fontSize: 20, lineHeight: 24},
   title: {...display, fontSize: 28, lineHeight: 34},
+  titleSmall: {...display, fontSize: 19, lineHeight: 23},
   dialogTitle: {...display, fontSize: 24, lineHeight: 29},
   plate: {...display, fontSize: 15, lineHeight: 20, letterSpacing: 0.4},
   heading: {...semiBold, fontSize: 18, lineHeight: 23},
@@ -46,6 +47,7 @@ export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   figure: 1.2,
   figureSmall: 1.2,
   title: 1.2,
+  titleSmall: 1.2,
   dialogTitle: 1.2,
   small: 1.2,
 };

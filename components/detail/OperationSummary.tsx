@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
 import {findById} from '../../models/masterData';
+import {isBilled, isUnchecked} from '../../models/operation';
 import type {OperationRecord} from '../../models/operationRecord';
 import {sumOperations} from '../../models/totals';
 import {useGetMasterDataQuery} from '../../redux/api/recordsApi';
@@ -30,7 +31,7 @@ export function OperationSummary({record}: {record: OperationRecord}) {
 
   async function openEditor(routeName: 'EndReview' | 'OperationEdit') {
     if (
-      operation.billedAt === null ||
+      !isBilled(operation) ||
       (await confirm(t('detail.editBilled', {returnObjects: true})))
     ) {
       navigation.navigate(routeName, {operationId: operation.id});
@@ -49,7 +50,7 @@ export function OperationSummary({record}: {record: OperationRecord}) {
             t('operate.repeat.zone', {radius: formatDistance(zone.radiusM)}),
         )}
       />
-      {operation.savedAt === null && operation.billedAt === null && (
+      {isUnchecked(operation) && (
         <UncheckedOperationCard operation={operation} />
       )}
       <CorrectionNotice record={record} />

@@ -25,8 +25,11 @@ export function RepeatJobCard({operation}: {operation: TrackedOperation}) {
   const distanceM = useDistanceToZone(zone);
   const details = getOperationDetails(operation);
   const vehicleName = formatVehicleName(snapshot.vehicle, t);
-  const title =
-    joinDetails(snapshot.fieldName, snapshot.farmName) || vehicleName;
+  // A deleted farm or field keeps its name in the snapshot, but is not repeated.
+  const destination = joinDetails(
+    details.fieldId && snapshot.fieldName,
+    details.farmId && snapshot.farmName,
+  );
 
   function describeDistance() {
     if (distanceM === null) {
@@ -41,8 +44,7 @@ export function RepeatJobCard({operation}: {operation: TrackedOperation}) {
     const choice = await chooseOption({
       title: t('operate.repeat.title'),
       message: joinDetails(
-        snapshot.fieldName,
-        snapshot.farmName,
+        destination,
         t(`common.mode.${mode}`),
         vehicleName,
         capacity && formatQuantity(capacity),
@@ -67,7 +69,7 @@ export function RepeatJobCard({operation}: {operation: TrackedOperation}) {
       <CardList>
         <ListRow
           leading={<IconTile icon={Repeat} />}
-          title={title}
+          title={destination || vehicleName}
           description={joinDetails(
             t(`common.mode.${mode}`),
             t('operate.repeat.zone', {radius: formatDistance(zone.radiusM)}),

@@ -1,5 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
-import {isManualOperation, type Operation} from '../../models/operation';
+import {
+  isBilled,
+  isManualOperation,
+  isUnchecked,
+  type Operation,
+} from '../../models/operation';
 import {getTotalQuantity} from '../../models/operationFigures';
 import {useLocalization} from '../../redux/hooks/hooks';
 import {formatOperationTitle, joinDetails} from '../../utils/textFormatters';
@@ -27,8 +32,8 @@ export function OperationRow({operation, timeText}: OperationRowProps) {
         isManualOperation(operation)
           ? t('days.mark.manual')
           : isCorrected && t('days.mark.corrected'),
-        operation.savedAt === null && t('days.mark.unchecked'),
-        operation.billedAt !== null && t('days.mark.billed'),
+        isUnchecked(operation) && t('days.mark.unchecked'),
+        isBilled(operation) && t('days.mark.billed'),
       )}
       trailing={<LoadCount count={operation.finalCount} />}
       onPress={() =>

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
-import type {Operation} from '../../models/operation';
+import {isBilled, isUnchecked, type Operation} from '../../models/operation';
 import {getCharge} from '../../models/operationFigures';
-import {groupByPrice, isBilled} from '../../models/statement';
+import {groupByPrice} from '../../models/statement';
 import {sumOperations} from '../../models/totals';
 import {setOperationsPrice} from '../../redux/actions/operationActions';
 import {useAppDispatch, useLocalization} from '../../redux/hooks/hooks';
@@ -26,9 +26,7 @@ export function BillingCard({operations}: {operations: Operation[]}) {
   const unpricedCount = operations.filter(
     operation => getCharge(operation) === null,
   ).length;
-  const uncheckedCount = unbilled.filter(
-    operation => operation.savedAt === null,
-  ).length;
+  const uncheckedCount = operations.filter(isUnchecked).length;
 
   return (
     <CardList>

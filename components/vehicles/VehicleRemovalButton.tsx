@@ -11,10 +11,9 @@ import {selectLiveOperation} from '../../redux/slices/liveSlice';
 import {formatVehicleName} from '../../utils/textFormatters';
 import {AppText} from '../common/AppText';
 import {Button} from '../common/Button';
-import {Archive, ArchiveRestore, CircleDot, Trash2} from '../common/icons';
+import {Archive, ArchiveRestore, CircleDot} from '../common/icons';
 import {Notice} from '../common/Notice';
-import {useConfirm} from '../dialogs/useConfirm';
-import {useTask} from '../hooks/useTask';
+import {DeleteButton} from '../dialogs/DeleteButton';
 
 interface VehicleRemovalButtonProps {
   vehicle: Vehicle;
@@ -31,27 +30,15 @@ export function VehicleRemovalButton({
   const {t} = useLocalization();
   const {clock} = useServices();
   const dispatch = useAppDispatch();
-  const confirm = useConfirm();
-  const {runTask} = useTask();
   const {data: hasOperations} = useHasVehicleOperationsQuery(vehicle.id);
   const isCounting = useAppSelector(
     state =>
       selectLiveOperation(state)?.record.operation.vehicleId === vehicle.id,
   );
 
-  async function deleteIfConfirmed() {
-    const isConfirmed = await confirm({
-      title: t('vehicles.delete.title'),
-      message: t('vehicles.delete.message', {
-        name: formatVehicleName(vehicle, t),
-      }),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await dispatch(deleteVehicle(vehicle));
-      onDeleted();
-    }
+  async function deleteAndClose() {
+    await dispatch(deleteVehicle(vehicle));
+    onDeleted();
   }
 
   if (isCounting) {
@@ -76,11 +63,13 @@ export function VehicleRemovalButton({
   }
   if (hasOperations === false) {
     return (
-      <Button
-        variant="dangerSecondary"
-        icon={Trash2}
+      <DeleteButton
         label={t('vehicles.delete.button')}
-        onPress={() => runTask(deleteIfConfirmed)}
+        question={t('vehicles.delete.title')}
+        consequence={t('vehicles.delete.message', {
+          name: formatVehicleName(vehicle, t),
+        })}
+        onDelete={deleteAndClose}
       />
     );
   }

@@ -123,6 +123,14 @@ test('"Continue counting" is not offered after the first Save', async () => {
   expect(screen.queryByText('Continue counting')).toBeNull();
 });
 
+test('a billed operation is no longer offered for checking', async () => {
+  await renderApp({
+    records: [buildRecord(3, {savedAt: null, billedAt: START_AT})],
+  });
+
+  expect(screen.queryByText('Not checked yet')).toBeNull();
+});
+
 describe('with a drive-through', () => {
   beforeEach(async () => {
     await driveWithDriveThrough(await renderLiveOperation());

@@ -203,6 +203,13 @@ describe('after an earlier operation', () => {
     expect(getLiveOperation(app).zone).toEqual(ZONE);
   });
 
+  test('"Same job again" does not name a deleted field', async () => {
+    await renderApp({records: [buildRecord(3, {fieldId: null})]});
+
+    expect(screen.getByText('Oakridge Farm')).toBeVisible();
+    expect(screen.queryByText(/Long Acre/)).toBeNull();
+  });
+
   test('"Same job again" starts counting in two taps', async () => {
     const app = await renderApp({records: [PREVIOUS_RECORD]});
 
