@@ -1,9 +1,12 @@
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
+const babelConfig = require('./babel.config');
 
 const defaultConfig = getDefaultConfig(__dirname);
 const {assetExts, sourceExts} = defaultConfig.resolver;
 
 module.exports = mergeConfig(defaultConfig, {
+  // Metro's own cache key does not cover the Babel configuration.
+  cacheVersion: JSON.stringify(babelConfig),
   transformer: {
     // SVG files are imported as components.
     babelTransformerPath:
