@@ -14,6 +14,18 @@ const GLOBALS_MISSING_IN_HERMES = [
   'crypto',
   'Buffer',
 ];
+const INDEX_MODULES = [
+  'date-fns',
+  'es-toolkit',
+  'es-toolkit/array',
+  'es-toolkit/function',
+  'es-toolkit/math',
+  'es-toolkit/object',
+  'es-toolkit/predicate',
+  'es-toolkit/promise',
+  'es-toolkit/string',
+  'lucide-react-native',
+];
 const NETWORK_MESSAGE = 'Production code must not use the network.';
 
 module.exports = typescriptEslint.config(
@@ -74,7 +86,7 @@ module.exports = typescriptEslint.config(
           importNames: ['Networking'],
           message: NETWORK_MESSAGE,
         },
-        ...['date-fns', 'es-toolkit', 'lucide-react-native'].map(name => ({
+        ...INDEX_MODULES.map(name => ({
           name,
           allowTypeImports: true,
           message: 'Import a subpath: Metro bundles the whole entry module.',

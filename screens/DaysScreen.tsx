@@ -6,7 +6,7 @@ import {Button} from '../components/common/Button';
 import {CardSegment} from '../components/common/Card';
 import {EmptyState} from '../components/common/EmptyState';
 import {FileText, Pencil, Play} from '../components/common/icons';
-import {layout} from '../components/common/layout';
+import {layout, LIST_WINDOW_SIZE} from '../components/common/layout';
 import {QueryResult} from '../components/common/QueryResult';
 import {Screen, ScreenContent} from '../components/common/Screen';
 import {SectionTitle} from '../components/common/SectionTitle';
@@ -76,6 +76,7 @@ export function DaysScreen() {
           ) : (
             <SectionList
               sections={months}
+              windowSize={LIST_WINDOW_SIZE}
               stickySectionHeadersEnabled={false}
               contentContainerStyle={layout.listContent}
               onEndReached={() => query.fetchNextPage()}

@@ -3,7 +3,7 @@ import {ZoneArtwork} from '../assets/svgs';
 import {AppText} from '../components/common/AppText';
 import {CardSegment} from '../components/common/Card';
 import {EmptyState} from '../components/common/EmptyState';
-import {layout} from '../components/common/layout';
+import {layout, LIST_WINDOW_SIZE} from '../components/common/layout';
 import {QueryResult} from '../components/common/QueryResult';
 import {Screen} from '../components/common/Screen';
 import {DiagnosticsActions} from '../components/diagnostics/DiagnosticsActions';
@@ -34,6 +34,7 @@ export function DiagnosticsScreen() {
       description={t('diagnostics.description')}>
       <FlatList
         data={entries}
+        windowSize={LIST_WINDOW_SIZE}
         keyExtractor={entry => String(entry.id)}
         contentContainerStyle={layout.listContent}
         ListHeaderComponentStyle={layout.stack}

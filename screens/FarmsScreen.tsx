@@ -31,10 +31,7 @@ export function FarmsScreen() {
       <QueryResult query={query}>
         {masterData =>
           masterData.farms.length > 0 ? (
-            <FarmList
-              masterData={masterData}
-              onSelect={farmId => navigation.navigate('FarmDetail', {farmId})}
-            />
+            <FarmList masterData={masterData} />
           ) : (
             <ScreenContent>
               <EmptyState

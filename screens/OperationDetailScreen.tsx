@@ -2,7 +2,7 @@ import {FlatList} from 'react-native';
 import {CardSegment} from '../components/common/Card';
 import {IconButton} from '../components/common/IconButton';
 import {Trash2} from '../components/common/icons';
-import {layout} from '../components/common/layout';
+import {layout, LIST_WINDOW_SIZE} from '../components/common/layout';
 import {QueryResult} from '../components/common/QueryResult';
 import {Screen} from '../components/common/Screen';
 import {SectionTitle} from '../components/common/SectionTitle';
@@ -86,6 +86,7 @@ function DetailContent({record}: {record: OperationRecord}) {
     <>
       <FlatList
         data={entries}
+        windowSize={LIST_WINDOW_SIZE}
         contentContainerStyle={layout.listContent}
         ListHeaderComponentStyle={layout.listHeader}
         ListHeaderComponent={

@@ -5,7 +5,7 @@ import {CalendarArtwork} from '../assets/svgs';
 import {AppText} from '../components/common/AppText';
 import {CardList, CardSegment} from '../components/common/Card';
 import {EmptyState} from '../components/common/EmptyState';
-import {layout} from '../components/common/layout';
+import {layout, LIST_WINDOW_SIZE} from '../components/common/layout';
 import {QueryResult} from '../components/common/QueryResult';
 import {Screen, ScreenFooter} from '../components/common/Screen';
 import {SwitchRow} from '../components/common/SwitchRow';
@@ -52,6 +52,7 @@ export function StatementScreen({navigation, route}: ScreenProps<'Statement'>) {
       onBack={() => navigation.goBack()}>
       <FlatList
         data={operations}
+        windowSize={LIST_WINDOW_SIZE}
         contentContainerStyle={layout.listContent}
         ListHeaderComponentStyle={layout.listHeader}
         ListHeaderComponent={

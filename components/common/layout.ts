@@ -1,5 +1,7 @@
 import {StyleSheet} from 'react-native';
 
+/** Screen heights of rows that a long list keeps mounted. The default is 21. */
+export const LIST_WINDOW_SIZE = 5;
 export const SCREEN_PADDING = 16;
 export const CARD_RADIUS = 16;
 export const CONTROL_RADIUS = 14;

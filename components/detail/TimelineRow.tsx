@@ -1,4 +1,6 @@
+import {isEqual} from 'es-toolkit/predicate/isEqual';
 import type {LucideIcon} from 'lucide-react-native';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useColors} from '../../context/ThemeContext';
 import type {TimelineEntry} from '../../models/timeline';
@@ -72,7 +74,7 @@ function getEntryContent(
   }
 }
 
-export function TimelineRow({
+function EntryRow({
   entry,
   utcOffsetMin,
 }: {
@@ -110,6 +112,9 @@ export function TimelineRow({
     />
   );
 }
+
+// `listTimeline` creates new entries on each call, so they are compared by value.
+export const TimelineRow = memo(EntryRow, isEqual);
 
 function Marker({marker}: Pick<EntryContent, 'marker'>) {
   const {primary, tint} = useColors();

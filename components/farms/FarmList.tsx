@@ -1,25 +1,13 @@
 import {groupBy} from 'es-toolkit/array/groupBy';
-import {FlatList, StyleSheet, View} from 'react-native';
+import {FlatList} from 'react-native';
 import type {MasterData} from '../../models/masterData';
 import {useListUnbilledTotalsQuery} from '../../redux/api/recordsApi';
-import {useLocalization} from '../../redux/hooks/hooks';
-import {AppText} from '../common/AppText';
-import {Badge} from '../common/Badge';
-import {CardList} from '../common/Card';
-import {Warehouse} from '../common/icons';
-import {IconTile} from '../common/IconTile';
-import {layout} from '../common/layout';
-import {Row} from '../common/Row';
+import {layout, LIST_WINDOW_SIZE} from '../common/layout';
 import {SearchField} from '../common/SearchField';
 import {useSearch} from '../hooks/useSearch';
+import {FarmRow} from './FarmRow';
 
-interface FarmListProps {
-  masterData: MasterData;
-  onSelect: (farmId: string) => void;
-}
-
-export function FarmList({masterData, onSelect}: FarmListProps) {
-  const {t} = useLocalization();
+export function FarmList({masterData}: {masterData: MasterData}) {
   const {data: unbilledTotals = []} = useListUnbilledTotalsQuery();
   const fieldsByFarm = groupBy(masterData.fields, field => field.farmId);
   const listFieldNames = (farmId: string) =>
@@ -33,47 +21,23 @@ export function FarmList({masterData, onSelect}: FarmListProps) {
   return (
     <FlatList
       data={search.matches}
+      windowSize={LIST_WINDOW_SIZE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={layout.screenContent}
       ListHeaderComponent={
         search.isAvailable ? <SearchField search={search} /> : null
       }
       ListHeaderComponentStyle={layout.stack}
-      renderItem={({item: farm}) => {
-        const unbilled = unbilledTotals.find(
-          totals => totals.farmId === farm.id,
-        );
-        return (
-          <CardList>
-            <Row onPress={() => onSelect(farm.id)}>
-              <IconTile icon={Warehouse} />
-              <View style={styles.texts}>
-                <AppText variant="heading">{farm.name}</AppText>
-                <View style={[layout.wrappingRow, styles.details]}>
-                  <AppText variant="caption" color="textMuted">
-                    {t('farms.fieldCount', {
-                      count: listFieldNames(farm.id).length,
-                    })}
-                  </AppText>
-                  {unbilled && (
-                    <Badge
-                      tone="warning"
-                      label={t('farms.unbilledLoads', {
-                        count: unbilled.loadCount,
-                      })}
-                    />
-                  )}
-                </View>
-              </View>
-            </Row>
-          </CardList>
-        );
-      }}
+      renderItem={({item: farm}) => (
+        <FarmRow
+          farmId={farm.id}
+          name={farm.name}
+          fieldCount={listFieldNames(farm.id).length}
+          unbilledLoadCount={
+            unbilledTotals.find(({farmId}) => farmId === farm.id)?.loadCount
+          }
+        />
+      )}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  texts: {flex: 1, gap: 2},
-  details: {rowGap: 2},
-});

@@ -1,4 +1,4 @@
-import {useEffect, useRef} from 'react';
+import {memo, useEffect, useRef} from 'react';
 import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useColors} from '../../context/ThemeContext';
 import type {Vehicle} from '../../models/vehicle';
@@ -65,7 +65,7 @@ export function VehicleCarousel({
           <VehicleOption
             vehicle={item}
             isSelected={item === selectedVehicle}
-            onPress={() => onSelect(item.id)}
+            onSelect={onSelect}
           />
         )}
       />
@@ -76,48 +76,53 @@ export function VehicleCarousel({
 interface VehicleOptionProps {
   vehicle: Vehicle;
   isSelected: boolean;
-  onPress: () => void;
+  onSelect: (vehicleId: string) => void;
 }
 
-function VehicleOption({vehicle, isSelected, onPress}: VehicleOptionProps) {
-  const {t, formatQuantity} = useLocalization();
-  const {accent, action, header} = useColors();
-  const imageHeight = useIsCompact() ? 80 : 122;
+const VehicleOption = memo(
+  ({vehicle, isSelected, onSelect}: VehicleOptionProps) => {
+    const {t, formatQuantity} = useLocalization();
+    const {accent, action, header} = useColors();
+    const imageHeight = useIsCompact() ? 80 : 122;
 
-  return (
-    <Touchable
-      role="radio"
-      aria-checked={isSelected}
-      onPress={onPress}
-      style={[styles.option, {backgroundColor: isSelected ? accent : header}]}>
-      <Card style={styles.card}>
-        <VehicleImage
-          type={vehicle.type}
-          photoPath={vehicle.photoPath}
-          style={{height: imageHeight}}
-        />
-        {isSelected && (
-          <View style={[styles.checkMark, {backgroundColor: action}]}>
-            <Icon icon={Check} color="onAction" size={18} />
+    return (
+      <Touchable
+        role="radio"
+        aria-checked={isSelected}
+        onPress={() => onSelect(vehicle.id)}
+        style={[
+          styles.option,
+          {backgroundColor: isSelected ? accent : header},
+        ]}>
+        <Card style={styles.card}>
+          <VehicleImage
+            type={vehicle.type}
+            photoPath={vehicle.photoPath}
+            style={{height: imageHeight}}
+          />
+          {isSelected && (
+            <View style={[styles.checkMark, {backgroundColor: action}]}>
+              <Icon icon={Check} color="onAction" size={18} />
+            </View>
+          )}
+          <View style={styles.texts}>
+            <AppText variant="heading" numberOfLines={2}>
+              {formatVehicleName(vehicle, t)}
+            </AppText>
+            <View style={layout.wrappingRow}>
+              <Plate plate={vehicle.plate} />
+              {vehicle.capacity && (
+                <AppText variant="caption" color="textMuted">
+                  {formatQuantity(vehicle.capacity)}
+                </AppText>
+              )}
+            </View>
           </View>
-        )}
-        <View style={styles.texts}>
-          <AppText variant="heading" numberOfLines={2}>
-            {formatVehicleName(vehicle, t)}
-          </AppText>
-          <View style={layout.wrappingRow}>
-            <Plate plate={vehicle.plate} />
-            {vehicle.capacity && (
-              <AppText variant="caption" color="textMuted">
-                {formatQuantity(vehicle.capacity)}
-              </AppText>
-            )}
-          </View>
-        </View>
-      </Card>
-    </Touchable>
-  );
-}
+        </Card>
+      </Touchable>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   title: {paddingHorizontal: 20, paddingBottom: 8},

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 import {
   isBilled,
   isManualOperation,
@@ -17,7 +18,7 @@ interface OperationRowProps {
   timeText: string;
 }
 
-export function OperationRow({operation, timeText}: OperationRowProps) {
+export const OperationRow = memo(({operation, timeText}: OperationRowProps) => {
   const {t, formatQuantity} = useLocalization();
   const navigation = useNavigation();
   const quantity = getTotalQuantity(operation);
@@ -41,4 +42,4 @@ export function OperationRow({operation, timeText}: OperationRowProps) {
       }
     />
   );
-}
+});

@@ -1,3 +1,4 @@
+import {zipObject} from 'es-toolkit/array';
 import type {Database as SqlJsDatabase} from 'sql.js';
 import type {SqlDatabase, SqlRow, SqlValue} from '../../services/SqlDatabase';
 
@@ -14,9 +15,10 @@ export class FakeSqlDatabase implements SqlDatabase {
     this.onExecute?.(sql);
     const statement = this.connection.prepare(sql, parameters);
     try {
+      const columnNames = statement.getColumnNames();
       const rows: SqlRow[] = [];
       while (statement.step()) {
-        rows.push(statement.getAsObject());
+        rows.push(zipObject(columnNames, statement.get()));
       }
       return rows;
     } finally {
