@@ -70,7 +70,7 @@ function ReviewContent({
   const form = useReviewForm(operation.finalCount);
   const [isEndedEarlier, setIsEndedEarlier] = useState(false);
   const disableGuard = useDiscardGuard(form.isCountChanged || isEndedEarlier);
-  const {continueOperation} = useStartOperation(disableGuard);
+  const {continueOperation, isStarting} = useStartOperation(disableGuard);
   const earlierEndAt = findEarlierEnd(record);
   const isFirstSave = isUnchecked(operation);
 
@@ -140,6 +140,7 @@ function ReviewContent({
             <Button
               variant="secondary"
               label={t('review.continueCounting')}
+              isBusy={isStarting}
               onPress={() => continueOperation(operation.id)}
               style={layout.rowButton}
             />

@@ -24,7 +24,7 @@ const LOAD_DESTINATIONS = ['finished_field', 'next_field', 'empty'] as const;
 export function NextFieldScreen({navigation}: ScreenProps<'NextField'>) {
   const {t} = useLocalization();
   const tracker = useTracker();
-  const {runTask} = useTask();
+  const {runTask, isRunning} = useTask();
   const query = useGetMasterDataQuery();
   const liveOperation = useAppSelector(selectLiveOperation);
 
@@ -45,6 +45,7 @@ export function NextFieldScreen({navigation}: ScreenProps<'NextField'>) {
             <NextFieldForm
               masterData={masterData}
               liveOperation={liveOperation}
+              isBusy={isRunning}
               onSubmit={changeField}
             />
           )
@@ -57,12 +58,14 @@ export function NextFieldScreen({navigation}: ScreenProps<'NextField'>) {
 interface NextFieldFormProps {
   masterData: MasterData;
   liveOperation: LiveOperation;
+  isBusy: boolean;
   onSubmit: (change: FieldChange) => void;
 }
 
 function NextFieldForm({
   masterData,
   liveOperation,
+  isBusy,
   onSubmit,
 }: NextFieldFormProps) {
   const {t} = useLocalization();
@@ -130,6 +133,7 @@ function NextFieldForm({
         <Button
           icon={ArrowRightToLine}
           label={t('live.nextField.confirm')}
+          isBusy={isBusy}
           isDisabled={!hasNextField || (mayHaveLoad && destination === null)}
           onPress={() =>
             onSubmit({

@@ -86,6 +86,8 @@ function DetailContent({record}: {record: OperationRecord}) {
     <>
       <FlatList
         data={entries}
+        // The summary fills the first screen.
+        initialNumToRender={2}
         windowSize={LIST_WINDOW_SIZE}
         contentContainerStyle={layout.listContent}
         ListHeaderComponentStyle={layout.listHeader}

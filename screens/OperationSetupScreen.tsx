@@ -25,7 +25,7 @@ export function OperationSetupScreen({
   const {data: recentOperations = []} = useListRecentOperationsQuery();
   const [details, setDetails] = useState(route.params.details);
   const disableGuard = useDiscardGuard(details !== route.params.details);
-  const {startOperation} = useStartOperation(disableGuard);
+  const {startOperation, isStarting} = useStartOperation(disableGuard);
   const updateDetails = (changes: Partial<OperationDetails>) =>
     setDetails(current => ({...current, ...changes}));
   const areaHa = findById(query.data?.fields ?? [], details.fieldId)?.areaHa;
@@ -37,6 +37,7 @@ export function OperationSetupScreen({
       onBack={() => navigation.goBack()}>
       <ZoneEditor
         initialZone={route.params.zone}
+        isBusy={isStarting}
         onConfirm={zone => startOperation({...details, zone})}>
         <QueryResult query={query}>
           {masterData => (

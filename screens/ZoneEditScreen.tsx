@@ -11,7 +11,7 @@ import {useLocalization} from '../redux/hooks/hooks';
 export function ZoneEditScreen({navigation, route}: ScreenProps<'ZoneEdit'>) {
   const {t} = useLocalization();
   const tracker = useTracker();
-  const {runTask} = useTask();
+  const {runTask, isRunning} = useTask();
 
   const changeZone = (zone: Zone) =>
     runTask(async () => {
@@ -24,7 +24,10 @@ export function ZoneEditScreen({navigation, route}: ScreenProps<'ZoneEdit'>) {
       title={t('live.editZone')}
       description={t('setup.description')}
       onBack={() => navigation.goBack()}>
-      <ZoneEditor initialZone={route.params.zone} onConfirm={changeZone}>
+      <ZoneEditor
+        initialZone={route.params.zone}
+        isBusy={isRunning}
+        onConfirm={changeZone}>
         <Notice
           tone="info"
           icon={Info}

@@ -2,6 +2,7 @@ import type {LucideIcon} from 'lucide-react-native';
 import {
   ActivityIndicator,
   StyleSheet,
+  View,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
@@ -65,27 +66,39 @@ export function Button({
         border && [styles.outlined, {borderColor: colors[border]}],
         style,
       ]}>
-      {isBusy && <ActivityIndicator color={colors[content]} />}
-      {icon && !isBusy && <Icon icon={icon} color={content} size={20} />}
-      <AppText
-        variant={size === 'small' ? 'label' : 'bodyStrong'}
-        color={content}
-        isCentered>
-        {label}
-      </AppText>
+      {isBusy && (
+        <ActivityIndicator
+          color={colors[content]}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      <View style={[styles.content, isBusy && styles.hidden]}>
+        {icon && <Icon icon={icon} color={content} size={20} />}
+        <AppText
+          variant={size === 'small' ? 'label' : 'bodyStrong'}
+          color={content}
+          isCentered>
+          {label}
+        </AppText>
+      </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   button: {
+    justifyContent: 'center',
+    paddingVertical: 6,
+    borderRadius: CONTROL_RADIUS,
+  },
+  content: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 8,
-    paddingVertical: 6,
-    borderRadius: CONTROL_RADIUS,
   },
+  // The label keeps its space under the spinner, so the button keeps its size.
+  hidden: {opacity: 0},
   regular: {minHeight: MAIN_BUTTON_HEIGHT, paddingHorizontal: 8},
   small: {paddingHorizontal: 14},
   pill: {paddingHorizontal: 16, borderRadius: 28},

@@ -20,7 +20,7 @@ export function DeleteButton({
 }: DeleteButtonProps) {
   const {t} = useLocalization();
   const confirm = useConfirm();
-  const {runTask} = useTask();
+  const {runTask, isRunning} = useTask();
 
   async function deleteIfConfirmed() {
     const isConfirmed = await confirm({
@@ -30,7 +30,7 @@ export function DeleteButton({
       isDestructive: true,
     });
     if (isConfirmed) {
-      await onDelete();
+      await runTask(onDelete);
     }
   }
 
@@ -39,7 +39,8 @@ export function DeleteButton({
       variant="dangerSecondary"
       icon={Trash2}
       label={label}
-      onPress={() => runTask(deleteIfConfirmed)}
+      isBusy={isRunning}
+      onPress={deleteIfConfirmed}
     />
   );
 }

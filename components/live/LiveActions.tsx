@@ -34,7 +34,12 @@ export function LiveActions({
         style={layout.fill}
       />
       <MoreButton actions={[add, pause, nextField, editZone]} />
-      <Button label={end.label} onPress={end.onPress} style={layout.fill} />
+      <Button
+        label={end.label}
+        isBusy={end.isBusy}
+        onPress={end.onPress}
+        style={layout.fill}
+      />
     </View>
   ) : (
     <View style={styles.actions}>

@@ -19,6 +19,7 @@ import {useTask} from '../hooks/useTask';
 export interface LiveAction {
   label: string;
   icon: LucideIcon;
+  isBusy?: boolean;
   onPress: () => void;
 }
 
@@ -28,6 +29,7 @@ export function useLiveActions(record: OperationRecord, zone: Zone) {
   const tracker = useTracker();
   const confirm = useConfirm();
   const {runTask} = useTask();
+  const endTask = useTask();
   const {finalCount} = record.operation;
 
   const changeCount = (
@@ -47,7 +49,7 @@ export function useLiveActions(record: OperationRecord, zone: Zone) {
     });
 
   const endOperation = () =>
-    runTask(async () => {
+    endTask.runTask(async () => {
       const operationId = await tracker.endOperation();
       navigation.navigate('EndReview', {operationId});
     });
@@ -80,6 +82,11 @@ export function useLiveActions(record: OperationRecord, zone: Zone) {
       icon: CircleDashed,
       onPress: () => navigation.navigate('ZoneEdit', {zone}),
     },
-    end: {label: t('live.end'), icon: Flag, onPress: endOperation},
+    end: {
+      label: t('live.end'),
+      icon: Flag,
+      isBusy: endTask.isRunning,
+      onPress: endOperation,
+    },
   } satisfies Record<string, LiveAction>;
 }

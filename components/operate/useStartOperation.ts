@@ -11,7 +11,7 @@ export function useStartOperation(onStarted?: () => void) {
   const navigation = useNavigation();
   const tracker = useTracker();
   const runWithLocation = useLocationGate();
-  const {runTask} = useTask();
+  const {runTask, isRunning} = useTask();
 
   const beginCounting = (command: () => Promise<unknown>) =>
     runTask(
@@ -25,6 +25,7 @@ export function useStartOperation(onStarted?: () => void) {
     );
 
   return {
+    isStarting: isRunning,
     startOperation: (setup: OperationSetup) =>
       beginCounting(() => tracker.startOperation(setup)),
     continueOperation: (operationId: string) =>

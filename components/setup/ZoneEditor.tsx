@@ -26,12 +26,14 @@ const MAP_HEIGHT_RATIO = 0.33;
 interface ZoneEditorProps extends PropsWithChildren {
   /** Without it, the centre follows the driver until the map is moved. */
   initialZone: Zone | undefined;
+  isBusy: boolean;
   onConfirm: (zone: Zone) => void;
 }
 
 /** The map, the radius and "Confirm zone". `children` scroll below the radius. */
 export function ZoneEditor({
   initialZone,
+  isBusy,
   onConfirm,
   children,
 }: ZoneEditorProps) {
@@ -86,6 +88,7 @@ export function ZoneEditor({
         )}
         <Button
           label={t('setup.confirm')}
+          isBusy={isBusy}
           isDisabled={!canConfirm}
           onPress={() => zone && onConfirm(zone)}
         />
