@@ -5,7 +5,7 @@ import {useListUnbilledTotalsQuery} from '../../redux/api/recordsApi';
 import {layout, LIST_WINDOW_SIZE} from '../common/layout';
 import {SearchField} from '../common/SearchField';
 import {useSearch} from '../hooks/useSearch';
-import {FarmRow} from './FarmRow';
+import {FarmCard} from './FarmCard';
 
 export function FarmList({masterData}: {masterData: MasterData}) {
   const {data: unbilledTotals = []} = useListUnbilledTotalsQuery();
@@ -29,7 +29,7 @@ export function FarmList({masterData}: {masterData: MasterData}) {
       }
       ListHeaderComponentStyle={layout.stack}
       renderItem={({item: farm}) => (
-        <FarmRow
+        <FarmCard
           farmId={farm.id}
           name={farm.name}
           fieldCount={listFieldNames(farm.id).length}

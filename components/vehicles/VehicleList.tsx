@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {FlatList} from 'react-native';
 import type {Vehicle} from '../../models/vehicle';
 import {useLocalization} from '../../redux/hooks/hooks';
@@ -15,8 +15,7 @@ interface VehicleListProps {
 }
 
 export function VehicleList({vehicles, footer}: VehicleListProps) {
-  const {t, formatQuantity} = useLocalization();
-  const navigation = useNavigation();
+  const {t} = useLocalization();
   const search = useSearch(vehicles, ({type, make, model, plate}) => [
     make,
     model,
@@ -35,19 +34,25 @@ export function VehicleList({vehicles, footer}: VehicleListProps) {
       ListHeaderComponentStyle={layout.stack}
       ListFooterComponent={footer}
       ListFooterComponentStyle={layout.stack}
-      renderItem={({item: vehicle}) => (
-        <VehicleCard
-          vehicle={vehicle}
-          photoPath={vehicle.photoPath}
-          description={joinDetails(
-            t(`common.vehicleType.${vehicle.type}`),
-            vehicle.capacity && formatQuantity(vehicle.capacity),
-          )}
-          onPress={() =>
-            navigation.navigate('VehicleEdit', {vehicleId: vehicle.id})
-          }
-        />
-      )}
+      renderItem={({item}) => <VehicleRow vehicle={item} />}
     />
   );
 }
+
+const VehicleRow = memo(({vehicle}: {vehicle: Vehicle}) => {
+  const {t, formatQuantity} = useLocalization();
+  const navigation = useNavigation();
+  return (
+    <VehicleCard
+      vehicle={vehicle}
+      photoPath={vehicle.photoPath}
+      description={joinDetails(
+        t(`common.vehicleType.${vehicle.type}`),
+        vehicle.capacity && formatQuantity(vehicle.capacity),
+      )}
+      onPress={() =>
+        navigation.navigate('VehicleEdit', {vehicleId: vehicle.id})
+      }
+    />
+  );
+});

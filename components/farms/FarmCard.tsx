@@ -10,7 +10,7 @@ import {IconTile} from '../common/IconTile';
 import {layout} from '../common/layout';
 import {Row} from '../common/Row';
 
-interface FarmRowProps {
+interface FarmCardProps {
   farmId: string;
   name: string;
   fieldCount: number;
@@ -18,8 +18,8 @@ interface FarmRowProps {
   unbilledLoadCount: number | undefined;
 }
 
-export const FarmRow = memo(
-  ({farmId, name, fieldCount, unbilledLoadCount}: FarmRowProps) => {
+export const FarmCard = memo(
+  ({farmId, name, fieldCount, unbilledLoadCount}: FarmCardProps) => {
     const {t} = useLocalization();
     const navigation = useNavigation();
     return (
