@@ -8,9 +8,8 @@ import {Screen} from '../components/common/Screen';
 import {SectionTitle} from '../components/common/SectionTitle';
 import {OperationSummary} from '../components/detail/OperationSummary';
 import {TimelineRow} from '../components/detail/TimelineRow';
-import {useConfirm} from '../components/dialogs/useConfirm';
+import {useConfirmDeletion} from '../components/dialogs/useConfirmDeletion';
 import {PdfFooter} from '../components/export/PdfFooter';
-import {useTask} from '../components/hooks/useTask';
 import type {Operation} from '../models/operation';
 import type {OperationRecord} from '../models/operationRecord';
 import {listTimeline} from '../models/timeline';
@@ -28,25 +27,21 @@ export function OperationDetailScreen({
   const {operationId} = route.params;
   const {t, formatDate} = useLocalization();
   const dispatch = useAppDispatch();
-  const confirm = useConfirm();
-  const {runTask} = useTask();
+  const confirmDeletion = useConfirmDeletion();
   const query = useGetOperationRecordQuery(operationId);
   const operation = query.data?.operation;
 
-  async function deleteIfConfirmed({finalCount, billedAt}: Operation) {
-    const isConfirmed = await confirm({
-      title: t(
+  const deleteIfConfirmed = ({finalCount, billedAt}: Operation) =>
+    confirmDeletion({
+      question: t(
         billedAt === null ? 'detail.delete.title' : 'detail.delete.billedTitle',
       ),
-      message: t('detail.delete.message', {count: finalCount}),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
+      consequence: t('detail.delete.message', {count: finalCount}),
+      async onDelete() {
+        await dispatch(deleteEndedOperation(operationId));
+        navigation.goBack();
+      },
     });
-    if (isConfirmed) {
-      await dispatch(deleteEndedOperation(operationId));
-      navigation.goBack();
-    }
-  }
 
   return (
     <Screen
@@ -66,7 +61,7 @@ export function OperationDetailScreen({
             icon={Trash2}
             color="onHeader"
             accessibilityLabel={t('detail.delete.button')}
-            onPress={() => runTask(() => deleteIfConfirmed(operation))}
+            onPress={() => deleteIfConfirmed(operation)}
           />
         )
       }>

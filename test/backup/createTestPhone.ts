@@ -20,8 +20,6 @@ import {seedDatabase, type SeedData} from '../seedDatabase';
 /** It has no extension: a restore must not depend on the name of the file. */
 const PICKED_FILE_PATH = 'temporary/picked-file';
 
-export type TestPhone = ReturnType<typeof wrapTestPhone>;
-
 /** The backup functions on one phone. Archives pass between phones as bytes. */
 export function wrapTestPhone(services: FakeServices, database: Database) {
   const {fileStore} = services;
