@@ -11,6 +11,8 @@ import {assertWithinLimit} from './archiveFormat';
 
 /** The FileStore decodes each read on the JavaScript thread. */
 const READ_CHUNK_SIZE_BYTES = 128 * 1024;
+const READ_AHEAD_ENTRY_COUNT = 7;
+const MAX_READ_AHEAD_ENTRY_SIZE_BYTES = 512 * 1024;
 const ZIP_SIGNATURE = 'PK';
 /** An absolute path, a drive letter, or a `..` segment. */
 const UNSAFE_PATH_PATTERN = /^\/|^[a-z]:|(^|\/)\.\.(\/|$)/i;
@@ -53,9 +55,9 @@ async function readZipFile(
 function extractEntries(
   zipBytes: Uint8Array,
   filter: UnzipFileFilter,
-): Uint8Array[] {
+): Map<string, Uint8Array> {
   try {
-    return Object.values(unzipSync(zipBytes, {filter}));
+    return new Map(Object.entries(unzipSync(zipBytes, {filter})));
   } catch (error) {
     throw new ArchiveError('damaged', `Extraction failed: ${String(error)}`);
   }
@@ -68,6 +70,23 @@ function listEntries(zipBytes: Uint8Array): UnzipFileInfo[] {
     return false;
   });
   return entries;
+}
+
+/**
+ * Also extracts the small entries that follow `entry`, because each extraction
+ * scans the archive's whole directory.
+ */
+function extractWithReadAhead(
+  zipBytes: Uint8Array,
+  entries: UnzipFileInfo[],
+  entry: UnzipFileInfo,
+): Map<string, Uint8Array> {
+  const nextIndex = entries.indexOf(entry) + 1;
+  const nextEntries = entries
+    .slice(nextIndex, nextIndex + READ_AHEAD_ENTRY_COUNT)
+    .filter(next => next.originalSize <= MAX_READ_AHEAD_ENTRY_SIZE_BYTES);
+  const names = new Set([entry, ...nextEntries].map(({name}) => name));
+  return extractEntries(zipBytes, ({name}) => names.has(name));
 }
 
 function validateEntries(entries: UnzipFileInfo[]): void {
@@ -87,7 +106,7 @@ function validateEntries(entries: UnzipFileInfo[]): void {
 }
 
 /**
- * Holds the compressed file in memory and inflates one entry per call. fflate's
+ * Holds the compressed file in memory and inflates entries on demand. fflate's
  * streaming `Unzip` is not used: it finds the end of an entry by searching for
  * a signature, which a photo or compressed data can contain by chance.
  */
@@ -102,15 +121,17 @@ export async function openZipReader(
     entries.map(entry => [normalizeSeparators(entry.name), entry]),
   );
 
+  let extractedEntries = new Map<string, Uint8Array>();
+
   return {
     entryPaths: [...entriesByPath.keys()],
     readEntry(path) {
       const entry = entriesByPath.get(path);
       assertWithinLimit('entrySizeBytes', entry?.originalSize ?? 0);
-      const [bytes] = extractEntries(
-        zipBytes,
-        ({name}) => name === entry?.name,
-      );
+      if (entry && !extractedEntries.has(entry.name)) {
+        extractedEntries = extractWithReadAhead(zipBytes, entries, entry);
+      }
+      const bytes = entry && extractedEntries.get(entry.name);
       if (!bytes) {
         throw new ArchiveError('damaged', `Entry ${path} is missing`);
       }
