@@ -17,6 +17,7 @@ import {WarningList} from '../review/WarningList';
 import {VehicleCard} from '../vehicles/VehicleCard';
 import {CorrectionNotice} from './CorrectionNotice';
 import {OperationFacts} from './OperationFacts';
+import {UnappliedFindingsNotice} from './UnappliedFindingsNotice';
 
 export function OperationSummary({record}: {record: OperationRecord}) {
   const {t, formatDistance} = useLocalization();
@@ -54,6 +55,7 @@ export function OperationSummary({record}: {record: OperationRecord}) {
         <UncheckedOperationCard operation={operation} />
       )}
       <CorrectionNotice record={record} />
+      <UnappliedFindingsNotice record={record} />
       <WarningList operation={operation} />
       <OperationFacts operation={operation} />
       <View style={layout.buttonRow}>

@@ -144,6 +144,13 @@ describe('with a drive-through', () => {
     expect(screen.getAllByText(/drove through the zone/)[0]).toBeVisible();
   });
 
+  test('a reversed finding stays in the record', async () => {
+    await tap('It was a load: count it', 'Save');
+
+    expect(screen.getByText('Noticed, but not changed')).toBeVisible();
+    expect(screen.getByText(/drove through the zone/)).toBeVisible();
+  });
+
   test('one tap reverses the finding', async () => {
     await tap('It was a load: count it', 'Save');
 

@@ -89,7 +89,7 @@ test('dragging the radius slider past its ends stops at 30 and 150 m', async ({
 test('the active operation survives a reload', async ({page}) => {
   const {phone, tapInPanel} = await startSampleJob(page);
   await tapInPanel('Drive one load');
-  await expect(phone.getByText(/Outside zone · \d{3} m/)).toBeVisible();
+  await expect(phone.getByText(/Outside zone · \d{3}\sm/)).toBeVisible();
 
   await page.reload();
 
