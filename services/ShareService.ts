@@ -4,7 +4,8 @@ export interface ExportFile {
   mimeType: string;
 }
 
-export type ShareResult = 'completed' | 'cancelled';
+/** 'unknown' means that the system did not report what the user chose. */
+export type ShareResult = 'completed' | 'cancelled' | 'unknown';
 
 export interface ShareService {
   /** Opens the system share sheet. */

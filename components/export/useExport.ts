@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useServices} from '../../context/RuntimeContext';
 import {runExport, type CreateFile} from '../../redux/actions/reportActions';
 import {useAppDispatch, useLocalization} from '../../redux/hooks/hooks';
-import type {ShareService} from '../../services/ShareService';
+import type {ShareResult, ShareService} from '../../services/ShareService';
 import {useTask} from '../hooks/useTask';
 
 /** Creates a file, showing progress, and hands it to a system dialog. */
@@ -16,7 +16,7 @@ export function useExport() {
   function exportFile(
     createFile: CreateFile,
     delivery: keyof ShareService,
-    onDelivered?: () => Promise<void>,
+    onDialogClosed?: (result: ShareResult) => Promise<void>,
   ) {
     let isFileCreated = false;
     return runTask(
@@ -26,9 +26,8 @@ export function useExport() {
           runExport(createFile, setProgressRatio),
         ).finally(() => setProgressRatio(null));
         isFileCreated = true;
-        if ((await shareService[delivery](file)) === 'completed') {
-          await onDelivered?.();
-        }
+        const result = await shareService[delivery](file);
+        await onDialogClosed?.(result);
       },
       () =>
         t(isFileCreated ? 'common.shareFailure' : 'common.exportFailure', {

@@ -1,5 +1,6 @@
 import {CachesDirectoryPath, copyFile} from '@dr.pogodin/react-native-fs';
 import {saveDocuments} from '@react-native-documents/picker';
+import {Platform} from 'react-native';
 import Share from 'react-native-share';
 import type {ExportFile, ShareService} from '../ShareService';
 import {isDialogCancellation} from './documentPicker';
@@ -34,7 +35,11 @@ export const shareService: ShareService = {
       type: mimeType,
       failOnCancel: false,
     });
-    return success ? 'completed' : 'cancelled';
+    if (success) {
+      return 'completed';
+    }
+    // Android also reports a cancellation when the receiving app sets no result.
+    return Platform.OS === 'android' ? 'unknown' : 'cancelled';
   },
 
   async saveFile(file) {

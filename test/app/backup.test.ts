@@ -51,6 +51,21 @@ test('a cancelled share does not count as a backup', async () => {
   expect(screen.getByText('No backup yet')).toBeVisible();
 });
 
+test.each([
+  ['Yes, it is safe', 'Last backup: 17 Mar 2027'],
+  ['Not yet', 'No backup yet'],
+])(
+  'after an unknown share result, "%s" gives "%s"',
+  async (answer, expectedStatus) => {
+    const app = await renderApp();
+    app.shareService.result = 'unknown';
+
+    await tap('Settings', 'Back up now', answer);
+
+    expect(screen.getByText(expectedStatus)).toBeVisible();
+  },
+);
+
 test('Days shows a reminder until old records are in a backup', async () => {
   await renderApp({records: [OLD_RECORD]});
 

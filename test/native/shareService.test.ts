@@ -1,5 +1,6 @@
 import './mockNativeLibraries';
 import {readFileSync} from 'node:fs';
+import {Platform} from 'react-native';
 import {fileStore} from '../../services/native/fileStore';
 import {shareService} from '../../services/native/shareService';
 import {CANCELLATION_ERROR, documentDialogs, shareSheet} from './mocks/dialogs';
@@ -41,6 +42,13 @@ describe('shareFile', () => {
     });
 
     expect(await shareService.shareFile(FILE)).toBe('cancelled');
+  });
+
+  test('treats a cancellation on Android as unknown', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    shareSheet.open.mockResolvedValue({success: false, message: 'CANCELED'});
+
+    expect(await shareService.shareFile(FILE)).toBe('unknown');
   });
 
   test('rejects for a missing file, without opening the sheet', async () => {
