@@ -13,6 +13,10 @@ const SHARE_DIRECTORY = `${fileSystem.CachesDirectoryPath}/shared`;
 beforeEach(() => fileStore.writeText(FILE.path, 'first'));
 
 describe('shareFile', () => {
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
+  });
+
   test('shares a copy in the cache directory', async () => {
     expect(await shareService.shareFile(FILE)).toBe('completed');
 

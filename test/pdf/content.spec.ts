@@ -1,10 +1,11 @@
-import {readFile} from 'node:fs/promises';
 import {expect, test} from '@playwright/test';
+import {readFile} from 'node:fs/promises';
 import {writeOperationPdf} from '../../dev/pdf/writeOperationPdf';
 import {getEventGeoUri} from '../../models/zoneEvent';
 import {buildRecord} from '../builders';
+import {decodeQrCodes} from './decodeQrCodes';
 import {printOperation} from './printPdf';
-import {decodeQrCodes, readPages, removeWhitespace} from './readPdf';
+import {removeWhitespace} from './readPdf';
 import {buildSnapshot, LONG_NAME} from './samples';
 
 test('every QR code of a 40-load operation decodes to its event', async ({
@@ -18,9 +19,9 @@ test('every QR code of a 40-load operation decodes to its event', async ({
     lon: -172.654321 + index * 4.321987,
   }));
 
-  const {pages} = await printOperation(page, {...record, events});
+  const {bytes} = await printOperation(page, {...record, events});
 
-  expect(await decodeQrCodes(pages)).toEqual(events.map(getEventGeoUri));
+  expect(await decodeQrCodes(page, bytes)).toEqual(events.map(getEventGeoUri));
 });
 
 for (const name of [
@@ -71,13 +72,15 @@ test('an operation across a daylight saving change keeps its offset and duration
   expect(text).toContain(removeWhitespace('2:00 h Working time'));
 });
 
-test('writeOperationPdf writes a file with the QR code of each event', async () => {
+test('writeOperationPdf writes a file with the QR code of each event', async ({
+  page,
+}) => {
   const outputPath = test.info().outputPath('operation.pdf');
 
   await writeOperationPdf(buildRecord(1), outputPath);
 
-  const pages = await readPages(await readFile(outputPath));
-  expect(await decodeQrCodes(pages)).toEqual([
+  const bytes = await readFile(outputPath);
+  expect(await decodeQrCodes(page, bytes)).toEqual([
     'geo:52.843710,8.041600?q=52.843710,8.041600(exit%202027-03-17T08:50:00Z)',
   ]);
 });

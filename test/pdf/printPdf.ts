@@ -22,9 +22,10 @@ export async function printPdf(
     ...context,
     services: {clock, fileStore, pdfRenderer},
   });
-  const pages = await readPages(await fileStore.readBytes(path));
+  const bytes = await fileStore.readBytes(path);
+  const pages = await readPages(bytes);
   const pageTexts = await Promise.all(pages.map(readText));
-  return {pages, pageTexts, text: pageTexts.join('')};
+  return {bytes, pages, pageTexts, text: pageTexts.join('')};
 }
 
 export function printOperation(
