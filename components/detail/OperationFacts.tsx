@@ -1,4 +1,4 @@
-import type {Operation} from '../../models/operation';
+import {isBilled, type Operation} from '../../models/operation';
 import {getCharge, getTotalQuantity} from '../../models/operationFigures';
 import {getZoneCenter} from '../../models/zone';
 import {useLocalization} from '../../redux/hooks/hooks';
@@ -76,8 +76,8 @@ export function OperationFacts({operation}: {operation: Operation}) {
       )}
       <SwitchRow
         label={t('common.billed')}
-        value={operation.billedAt !== null}
-        onChange={isBilled => setBilled([operation], isBilled)}
+        value={isBilled(operation)}
+        onChange={value => setBilled([operation], value)}
       />
     </CardList>
   );

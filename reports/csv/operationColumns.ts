@@ -1,7 +1,11 @@
 import {millisecondsInHour} from 'date-fns/constants';
 import {round} from 'es-toolkit/math/round';
 import {HECTARES_PER_UNIT, type AreaUnit} from '../../models/area';
-import {isManualOperation, type Operation} from '../../models/operation';
+import {
+  isBilled,
+  isManualOperation,
+  type Operation,
+} from '../../models/operation';
 import {
   getCharge,
   getTotalQuantity,
@@ -95,10 +99,7 @@ function listBillingColumns({t}: Localization): OperationColumn[] {
     ],
     [t('csv.amount'), getChargeMajor],
     [t('csv.currency'), row => row.price?.currency],
-    [
-      t('common.billed'),
-      row => t(row.billedAt === null ? 'csv.no' : 'csv.yes'),
-    ],
+    [t('common.billed'), row => t(isBilled(row) ? 'csv.yes' : 'csv.no')],
   ];
 }
 

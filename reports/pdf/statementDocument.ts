@@ -1,7 +1,7 @@
 import {compact} from 'es-toolkit/array/compact';
 import type {TFunction} from 'i18next';
 import type {DateRange, LocalDate} from '../../models/localDate';
-import type {Operation} from '../../models/operation';
+import {isBilled, type Operation} from '../../models/operation';
 import {sumOperations} from '../../models/totals';
 import type {Localization} from '../../utils/localization';
 import {joinDetails} from '../../utils/textFormatters';
@@ -31,9 +31,7 @@ export interface Statement {
 function listNotes(operations: Operation[], t: TFunction): string[] {
   const unpricedCount = countUnpriced(operations);
   const isPartlyPriced = unpricedCount > 0 && unpricedCount < operations.length;
-  const billedCount = operations.filter(
-    ({billedAt}) => billedAt !== null,
-  ).length;
+  const billedCount = operations.filter(isBilled).length;
   return compact([
     isPartlyPriced && t('pdf.statement.withoutPrice', {count: unpricedCount}),
     describeMissingQuantity(operations, t),

@@ -1,4 +1,4 @@
-import type {Operation} from '../../models/operation';
+import {isBilled, type Operation} from '../../models/operation';
 import {getCharge} from '../../models/operationFigures';
 import {groupByField, type Totals} from '../../models/totals';
 import type {Localization} from '../../utils/localization';
@@ -90,7 +90,7 @@ function createDateColumn(
         createText('body', formatDate(operation.localDate, 'short')),
         createText('caption', formatWrappingTimeRange(operation, localization)),
         createText('caption', formatDayOffset(operation.endedAt, operation, t)),
-        createText('mark', operation.billedAt !== null && t('common.billed')),
+        createText('mark', isBilled(operation) && t('common.billed')),
       ),
     totalCell: createText('strong', t('pdf.total')),
   };
